@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import {
+  accountRequestSchema,
+  countSchema,
+  currencySchema,
+  dayRangeSchema,
+  daySchema,
+  emptySchema,
+  errorCodeSchema,
+  marketplaceIdSchema,
+  marketplaceIdsSchema,
+} from './primitives';
+
+export type SalesRow = readonly [orderCount: number, unitCount: number, salesMinor: number];
+
+const salesChunkSchema = z.discriminatedUnion('ok', [
+  z.object({
+    ok: z.literal(true),
+    marketplaceId: marketplaceIdSchema,
+    currency: currencySchema,
+    fetchedAtMs: z.int(),
+    start: daySchema,
+    rows: z.array(z.tuple([countSchema, countSchema, z.int()]).readonly()),
+  }),
+  z.object({
+    ok: z.literal(false),
+    marketplaceId: marketplaceIdSchema,
+    errorCode: errorCodeSchema,
+  }),
+]);
+export type SalesChunk = z.infer<typeof salesChunkSchema>;
+
+export const salesOperations = {
+  /** Streams one chunk per marketplace. `period` is clamped to the days Amazon serves. */
+  streamSales: {
+    request: accountRequestSchema.extend({
+      period: dayRangeSchema,
+      marketplaceIds: marketplaceIdsSchema,
+    }),
+    chunk: salesChunkSchema,
+    response: emptySchema,
+  },
+};

@@ -1,0 +1,91 @@
+import { DAY_MS } from './time';
+
+/** A calendar day as `YYYY-MM-DD`. String order is chronological order. */
+export type Day = string;
+
+/** Both ends are inclusive. */
+export type DayRange = { start: Day; end: Day };
+
+export function getUtcDay(timeMs: number): Day {
+  return new Date(timeMs).toISOString().slice(0, 10);
+}
+
+export function getUtcMidnightMs(day: Day): number {
+  return Date.parse(`${day}T00:00:00Z`);
+}
+
+export function addDays(day: Day, dayCount: number): Day {
+  return getUtcDay(getUtcMidnightMs(day) + dayCount * DAY_MS);
+}
+
+/** Positive when `to` is later than `from`. */
+export function getDayDifference(from: Day, to: Day): number {
+  return (getUtcMidnightMs(to) - getUtcMidnightMs(from)) / DAY_MS;
+}
+
+export function countDays(range: DayRange): number {
+  return getDayDifference(range.start, range.end) + 1;
+}
+
+export function listDays(range: DayRange): Day[] {
+  return Array.from({ length: countDays(range) }, (_, index) => addDays(range.start, index));
+}
+
+/** The `dayCount` days that end on `end`. */
+export function getTrailingRange(end: Day, dayCount: number): DayRange {
+  return { start: addDays(end, 1 - dayCount), end };
+}
+
+export function getEarlierDay(first: Day, second: Day): Day {
+  return first < second ? first : second;
+}
+
+export function getLaterDay(first: Day, second: Day): Day {
+  return first > second ? first : second;
+}
+
+export function intersectRanges(first: DayRange, second: DayRange): DayRange | null {
+  const start = getLaterDay(first.start, second.start);
+  const end = getEarlierDay(first.end, second.end);
+  return start <= end ? { start, end } : null;
+}
+
+/** The smallest range that contains both ranges. */
+export function mergeRanges(first: DayRange, second: DayRange): DayRange {
+  return {
+    start: getEarlierDay(first.start, second.start),
+    end: getLaterDay(first.end, second.end),
+  };
+}
+
+export function getYear(day: Day): number {
+  return Number(day.slice(0, 4));
+}
+
+export function getYearRange(year: number): DayRange {
+  return { start: `${year}-01-01`, end: `${year}-12-31` };
+}
+
+export function listYears(range: DayRange): number[] {
+  const firstYear = getYear(range.start);
+  return Array.from(
+    { length: getYear(range.end) - firstYear + 1 },
+    (_, index) => firstYear + index,
+  );
+}
+
+/** The calendar month `monthOffset` months from the one that contains `day`. */
+export function getMonthRange(day: Day, monthOffset = 0): DayRange {
+  const monthIndex = Number(day.slice(5, 7)) - 1 + monthOffset;
+  return {
+    start: getUtcDay(Date.UTC(getYear(day), monthIndex, 1)),
+    end: getUtcDay(Date.UTC(getYear(day), monthIndex + 1, 0)),
+  };
+}
+
+/** The Monday-to-Sunday week that contains `day`. */
+export function getWeekRange(day: Day): DayRange {
+  const daysSinceMonday = (new Date(getUtcMidnightMs(day)).getUTCDay() + 6) % 7;
+  const start = addDays(day, -daysSinceMonday);
+  return { start, end: addDays(start, 6) };
+}
