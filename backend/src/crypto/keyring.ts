@@ -1,0 +1,58 @@
+import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { OperationError } from '../../../core/errors';
+
+const ALGORITHM = 'aes-256-gcm';
+const KEY_BYTES = 32;
+const IV_BYTES = 12;
+const TAG_BYTES = 16;
+
+type EncryptionKey = { id: string; bytes: Buffer };
+
+/** The first key encrypts. Every key decrypts, which lets keys rotate. */
+export type Keyring = [EncryptionKey, ...EncryptionKey[]];
+
+function parseKey(entry: string): EncryptionKey {
+  const [id = '', encodedKey = ''] = entry.trim().split(':');
+  const bytes = Buffer.from(encodedKey, 'base64');
+  if (!/^\w+$/.test(id) || bytes.length !== KEY_BYTES) {
+    throw new Error(`each ENCRYPTION_KEYS entry must be <id>:<${KEY_BYTES} bytes in base64>`);
+  }
+  return { id, bytes };
+}
+
+/** Parses `id:base64,id:base64`, newest key first. */
+export function parseKeyring(text: string): Keyring {
+  const [currentEntry = '', ...olderEntries] = text.split(',');
+  return [parseKey(currentEntry), ...olderEntries.map(parseKey)];
+}
+
+/** `binding` is authenticated data: the ciphertext decrypts only with the same value. */
+export function encryptText([key]: Keyring, plaintext: string, binding: string): string {
+  const iv = randomBytes(IV_BYTES);
+  const cipher = createCipheriv(ALGORITHM, key.bytes, iv).setAAD(Buffer.from(binding));
+  const ciphertext = Buffer.concat([cipher.update(plaintext, 'utf8'), cipher.final()]);
+  return `${key.id}.${Buffer.concat([iv, cipher.getAuthTag(), ciphertext]).toString('base64url')}`;
+}
+
+/** Returns null for a forged or foreign ciphertext. A missing key is our fault, and throws. */
+export function decryptText(keyring: Keyring, encrypted: string, binding: string): string | null {
+  const [keyId, payload] = encrypted.split('.');
+  if (payload === undefined) return null;
+  const key = keyring.find(({ id }) => id === keyId);
+  if (!key) throw new OperationError('internal', 'ciphertext key id is not in ENCRYPTION_KEYS');
+
+  const bytes = Buffer.from(payload, 'base64url');
+  const ciphertextOffset = IV_BYTES + TAG_BYTES;
+  try {
+    const decipher = createDecipheriv(ALGORITHM, key.bytes, bytes.subarray(0, IV_BYTES), {
+      authTagLength: TAG_BYTES,
+    });
+    decipher.setAAD(Buffer.from(binding)).setAuthTag(bytes.subarray(IV_BYTES, ciphertextOffset));
+    return Buffer.concat([
+      decipher.update(bytes.subarray(ciphertextOffset)),
+      decipher.final(),
+    ]).toString();
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,33 @@
+import { OperationError } from '../../../../core/errors';
+import { createSellerGrant, type SellerConnection } from '../../amazon/seller/sellerApi';
+import type { BackendContext } from '../../context';
+import { decryptText, encryptText } from '../../crypto/keyring';
+import { markAccountRevoked, type AccountDocument } from '../../db/accounts';
+
+const getTokenBinding = (sellerId: string) => `seller-token:${sellerId}`;
+
+export function encryptSellerToken(
+  context: BackendContext,
+  sellerId: string,
+  refreshToken: string,
+): string {
+  return encryptText(context.keyring, refreshToken, getTokenBinding(sellerId));
+}
+
+/** Any call on the connection that meets a revoked grant marks the account as revoked. */
+export function openSellerConnection(
+  context: BackendContext,
+  account: AccountDocument,
+): SellerConnection {
+  const binding = getTokenBinding(account.sellerId);
+  const refreshToken = decryptText(context.keyring, account.encryptedRefreshToken, binding);
+  if (refreshToken === null) {
+    throw new OperationError('internal', 'encryptedRefreshToken failed authentication');
+  }
+  const onRevoked = () => markAccountRevoked(context.firestore, account, context.getNowMs());
+  return {
+    context,
+    region: account.region,
+    grant: { ...createSellerGrant(context, refreshToken), onRevoked },
+  };
+}
