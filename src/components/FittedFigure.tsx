@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { PixelRatio, StyleSheet } from 'react-native';
+import { textStyles, type ColorName, type TextVariant } from '../theme';
+import ThemedText from './ThemedText';
+
+// An upper bound for the mean width of a figure's characters in the system fonts, in em.
+const CHARACTER_WIDTH_EM = 0.64;
+
+export type FittedFigureProps = {
+  value: string;
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'right';
+  testID?: string;
+};
+
+/**
+ * Shrinks a figure to the width that its parent column gives it. `adjustsFontSizeToFit` is not
+ * used because it needs `numberOfLines`, which truncates whenever the fit fails.
+ */
+export default function FittedFigure({
+  value,
+  variant = 'strong',
+  color = 'amount',
+  align = 'left',
+  testID,
+}: FittedFigureProps) {
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const preferredSize = textStyles[variant].fontSize * PixelRatio.getFontScale();
+  const fontSize = Math.min(
+    preferredSize,
+    Math.floor(availableWidth / (value.length * CHARACTER_WIDTH_EM)),
+  );
+  return (
+    <ThemedText
+      variant={variant}
+      color={color}
+      testID={testID}
+      allowFontScaling={false}
+      // A covered screen reports a width of zero.
+      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || Infinity)}
+      style={[styles.figure, { fontSize, textAlign: align }]}
+    >
+      {value}
+    </ThemedText>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { alignSelf: 'stretch', fontVariant: ['tabular-nums'] },
+});

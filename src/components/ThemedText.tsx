@@ -1,0 +1,16 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { textStyles, usePalette, type ColorName, type TextVariant } from '../theme';
+
+type ThemedTextProps = TextProps & { variant?: TextVariant; color?: ColorName };
+
+export default function ThemedText({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...textProps
+}: ThemedTextProps) {
+  const palette = usePalette();
+  return <Text {...textProps} style={[styles[variant], { color: palette[color] }, style]} />;
+}
+
+const styles = StyleSheet.create(textStyles);

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import PillTabs from '../components/PillTabs';
+import { useSalesSync } from '../hooks/useSalesSync';
+import { SHELL_TABS, selectShellTab, useShellTabStore } from '../stores/shellTabStore';
+import { defineStyles } from '../theme';
+import DashboardScreen from './DashboardScreen';
+import StatusStrip from './shell/StatusStrip';
+
+export default function ShellScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const activeTab = useShellTabStore((state) => state.activeTab);
+  useSalesSync();
+
+  const tabs = SHELL_TABS.map((value) => ({
+    value,
+    label: t(`shell.tabs.${value}`),
+    testID: `tab-${value}`,
+  }));
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <StatusStrip />
+        <PillTabs tabs={tabs} activeValue={activeTab} onSelect={selectShellTab} />
+      </View>
+      {activeTab === 'dashboard' && <DashboardScreen />}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  screen: { flex: 1 },
+  header: { borderBottomWidth: 1, borderColor: palette.border, backgroundColor: palette.card },
+}));
