@@ -1,0 +1,78 @@
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
+import { getTestLogin } from '../../dev/credentials';
+import type { ScenarioInput } from '../../dev/simulator/scenario';
+import type { TestStack } from '../support/testStack';
+
+const abortAsOffline = (route: Route) => route.abort('internetdisconnected');
+
+/** The steps that many browser tests share. */
+export class AppDriver {
+  readonly page: Page;
+  private readonly stack: TestStack;
+
+  constructor(page: Page, stack: TestStack) {
+    this.page = page;
+    this.stack = stack;
+  }
+
+  private readonly isRemoteUrl = (url: URL) => url.origin !== this.stack.addresses.appUrl;
+
+  /** Launches the app, or restarts it with its storage kept. */
+  async launch(): Promise<void> {
+    await this.page.addInitScript((addresses) => {
+      globalThis.soldbellDevAddresses = addresses;
+    }, this.stack.addresses);
+    await this.page.goto(this.stack.addresses.appUrl);
+  }
+
+  /** Taps `trigger`, signs in on the simulator's page, and returns that page at Allow and Cancel. */
+  async openConsent(trigger: Locator, sellerId: string, password = 'any password'): Promise<Page> {
+    const [popup] = await Promise.all([this.page.waitForEvent('popup'), trigger.click()]);
+    await popup.getByLabel('Email').fill(getTestLogin(sellerId));
+    await popup.getByLabel('Password').fill(password);
+    await popup.getByRole('button', { name: 'Sign in' }).click();
+    return popup;
+  }
+
+  async giveConsent(trigger: Locator, sellerId: string, password?: string): Promise<void> {
+    const popup = await this.openConsent(trigger, sellerId, password);
+    await Promise.all([
+      popup.waitForEvent('close'),
+      popup.getByRole('button', { name: 'Allow' }).click({ noWaitAfter: true }),
+    ]);
+  }
+
+  /** Loads `scenario`, signs in to each of its accounts and waits for the first sales sync. */
+  async signIn(scenario: ScenarioInput, { connectAds = false } = {}): Promise<void> {
+    await this.stack.control.loadScenario(scenario);
+    await this.launch();
+    for (const [index, { sellerId }] of (scenario.accounts ?? []).entries()) {
+      if (index > 0) {
+        await this.openMenuItem('settings');
+        await this.page.getByTestId('add-account').click();
+      }
+      await this.giveConsent(this.page.getByTestId('connect-seller'), sellerId);
+      if (connectAds) await this.giveConsent(this.page.getByTestId('connect-ads'), sellerId);
+      else await this.page.getByTestId('skip-ads').click();
+      await this.waitForSalesSync();
+    }
+  }
+
+  async waitForSalesSync(): Promise<void> {
+    await expect(this.page.getByTestId('sync-status')).toHaveText('Up to date');
+  }
+
+  async openMenuItem(name: string): Promise<void> {
+    await this.page.getByTestId('tab-menu').click();
+    await this.page.getByTestId(`menu-${name}`).click();
+  }
+
+  /** Fails every request except for the app's own files, which a phone has installed. */
+  async goOffline(): Promise<void> {
+    await this.page.context().route(this.isRemoteUrl, abortAsOffline);
+  }
+
+  async goOnline(): Promise<void> {
+    await this.page.context().unroute(this.isRemoteUrl, abortAsOffline);
+  }
+}
