@@ -4,8 +4,17 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { useLaunchRoute } from './src/hooks/useLaunchRoute';
+import { useSessionRecovery } from './src/hooks/useSessionRecovery';
 import { navigationRef, type RootStackParams } from './src/navigation';
+import AddAccountScreen from './src/screens/AddAccountScreen';
+import AlertSettingsScreen from './src/screens/AlertSettingsScreen';
+import AppSettingsScreen from './src/screens/AppSettingsScreen';
+import CampaignsScreen from './src/screens/CampaignsScreen';
 import ConnectAdsScreen from './src/screens/ConnectAdsScreen';
+import HealthHistoryScreen from './src/screens/HealthHistoryScreen';
+import LeaderboardScreen from './src/screens/LeaderboardScreen';
+import PaywallScreen from './src/screens/PaywallScreen';
+import ProductAdSpendScreen from './src/screens/ProductAdSpendScreen';
 import ShellScreen from './src/screens/ShellScreen';
 import WelcomeScreen from './src/screens/WelcomeScreen';
 import { queryClient } from './src/services/queryClient';
@@ -16,6 +25,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 function RootStack() {
   const launchRoute = useLaunchRoute();
   const theme = useNavigationTheme();
+  useSessionRecovery();
   if (!launchRoute) return null;
 
   return (
@@ -24,6 +34,14 @@ function RootStack() {
         <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
         <Stack.Screen name="ConnectAds" getComponent={() => ConnectAdsScreen} />
         <Stack.Screen name="Shell" getComponent={() => ShellScreen} />
+        <Stack.Screen name="AddAccount" getComponent={() => AddAccountScreen} />
+        <Stack.Screen name="AppSettings" getComponent={() => AppSettingsScreen} />
+        <Stack.Screen name="ProductAdSpend" getComponent={() => ProductAdSpendScreen} />
+        <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+        <Stack.Screen name="Campaigns" getComponent={() => CampaignsScreen} />
+        <Stack.Screen name="AlertSettings" getComponent={() => AlertSettingsScreen} />
+        <Stack.Screen name="HealthHistory" getComponent={() => HealthHistoryScreen} />
+        <Stack.Screen name="Leaderboard" getComponent={() => LeaderboardScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -7,7 +7,7 @@ afterEach(() => queryClient.clear());
 test('the production entry reaches Welcome', async () => {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('./index');
-  const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
+  const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
   const RootComponent = getRootComponent();
 
   await render(<RootComponent />);

@@ -7,4 +7,6 @@ startApp({
   ...createPhoneServices(),
   clock: systemClock,
   connectFirebase: () => createFirebaseClients(readFirebaseSettings()),
+  push: null,
+  billing: null,
 });

@@ -1,18 +1,23 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const ESM_PACKAGES = 'firebase|@firebase|@shopify/flash-list|p-limit|yocto-queue';
+const [packagesPattern, ...otherPatterns] = transformIgnorePatterns;
 
 function createProject(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [ignorePattern, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
+  const babelOptions = {
+    presets: ['babel-preset-expo'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/backend/dist'],
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/mockNativeModules.js'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.(mjs|[jt]sx?)$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [
-      ignorePattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
-      ...otherIgnorePatterns,
+      packagesPattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+      ...otherPatterns,
     ],
   };
 }

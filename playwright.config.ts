@@ -10,6 +10,8 @@ export default defineConfig<object, { usesFunctionsEmulator: boolean }>({
   workers: 2,
   forbidOnly: true,
   reporter: 'list',
+  // In-process functions log every call.
+  quiet: !process.env.BACKEND_LOGS,
   use: {
     launchOptions: getLaunchOptions(),
     viewport: { width: 390, height: 844 },

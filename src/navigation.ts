@@ -8,6 +8,15 @@ export type RootStackParams = {
   Welcome: undefined;
   ConnectAds: { sellerId: string };
   Shell: undefined;
+  AddAccount: undefined;
+  AppSettings: undefined;
+  ProductAdSpend: { channelKey?: string };
+  /** After a purchase it opens `nextRoute`, or else goes back. */
+  Paywall: { nextRoute?: 'Campaigns' };
+  Campaigns: undefined;
+  AlertSettings: undefined;
+  HealthHistory: { channelKey: string };
+  Leaderboard: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 import NativeDateField from './components/NativeDateField';
 import type { Clock, DeviceServices } from './services/deviceServices';
+import { createPhoneWidgetPublisher } from './widgets/createPhoneWidgetPublisher';
 
 /** The services that the operating system provides. */
 export type PlatformServices = Omit<
@@ -25,6 +26,7 @@ export function createPhoneServices(): PlatformServices {
     },
     rowStorage: AsyncStorage,
     DateField: NativeDateField,
+    widgetPublisher: createPhoneWidgetPublisher(),
     openSystemSettings: () => Linking.openSettings(),
     onConnectivityChange: (listener) => {
       // NetInfo's reachability check would call a Google server.

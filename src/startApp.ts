@@ -1,12 +1,16 @@
 import { registerRootComponent } from 'expo';
 import App from '../App';
 import { initializeTranslations } from './i18n';
-import { installDeviceServices, type DeviceServices } from './services/deviceServices';
 import { connectQueryClientToDevice } from './services/deviceEvents';
+import { installDeviceServices, type DeviceServices } from './services/deviceServices';
+import { registerBackgroundSync } from './services/sync/backgroundSync';
+import { startWidgets } from './widgets/startWidgets';
 
 export function startApp(services: DeviceServices): void {
   installDeviceServices(services);
   initializeTranslations();
   connectQueryClientToDevice();
   registerRootComponent(App);
+  registerBackgroundSync();
+  startWidgets();
 }

@@ -12,7 +12,9 @@ const SUITE_COMMANDS = {
   component: ['jest'],
   integration: ['vitest', 'run', '--project=integration'],
   browser: ['playwright', 'test'],
+  bench: ['playwright', 'test', '--config=test/bench'],
 };
+const DEFAULT_SUITES = ['unit', 'component', 'integration', 'browser'];
 
 // `npm test` runs every suite. `npm test -- browser dashboard` runs one, with its own arguments.
 runWithCleanup(async () => {
@@ -23,8 +25,8 @@ runWithCleanup(async () => {
       `Unknown suite "${selectedSuite}". Choose one of: ${allSuites.join(', ')}.`,
     );
   }
-  const suites = selectedSuite ? [selectedSuite] : allSuites;
-  const needsBrowser = suites.includes('browser');
+  const suites = selectedSuite ? [selectedSuite] : DEFAULT_SUITES;
+  const needsBrowser = suites.includes('browser') || suites.includes('bench');
   const needsEmulators = needsBrowser || suites.includes('integration');
 
   if (needsBrowser) findChromium();

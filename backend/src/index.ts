@@ -1,8 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { defineBoolean, defineSecret, defineString } from 'firebase-functions/params';
+import { defineBoolean, defineInt, defineSecret, defineString } from 'firebase-functions/params';
 import { SIGN_IN_RETURN_URL } from '../../core/appLinks';
+import { MINUTE_MS } from '../../core/time';
 import { AMAZON_ENDPOINTS } from './amazon/endpoints';
 import { createFunctions } from './createFunctions';
 import { parseKeyring } from './crypto/keyring';
@@ -15,6 +16,9 @@ const sellerClientSecret = defineSecret('SELLER_CLIENT_SECRET');
 const adsClientId = defineString('ADS_CLIENT_ID');
 const adsClientSecret = defineSecret('ADS_CLIENT_SECRET');
 const encryptionKeys = defineSecret('ENCRYPTION_KEYS');
+const adsRefreshMinutes = defineInt('ADS_REFRESH_MINUTES', { default: 180 });
+// Off by default: Amazon's Acceptable Use Policy may forbid ranking sellers.
+const isLeaderboardEnabled = defineBoolean('LEADERBOARD_ENABLED', { default: false });
 
 function readRequired(parameter: { name: string; value(): string }): string {
   const value = parameter.value();
@@ -40,5 +44,9 @@ export const { api, oauth } = createFunctions({
     keyring: parseKeyring(readRequired(encryptionKeys)),
     oauthUrl: readRequired(oauthUrl),
     allowedReturnUrls: [SIGN_IN_RETURN_URL],
+    adsRefreshIntervalMs: adsRefreshMinutes.value() * MINUTE_MS,
+    isLeaderboardEnabled: isLeaderboardEnabled.value(),
+    pushSender: null,
+    purchaseVerifier: null,
   }),
 });

@@ -1,4 +1,12 @@
 import type { z } from 'zod';
+import { adsOperations } from './ads';
+import { alertsOperations } from './alerts';
+import { campaignsOperations } from './campaigns';
+import { entitlementOperations } from './entitlement';
+import { healthOperations } from './health';
+import { leaderboardOperations } from './leaderboard';
+import { productsOperations } from './products';
+import { returnsOperations } from './returns';
 import { salesOperations } from './sales';
 import { sessionOperations } from './session';
 
@@ -6,6 +14,14 @@ import { sessionOperations } from './session';
 export const OPERATIONS = {
   ...sessionOperations,
   ...salesOperations,
+  ...adsOperations,
+  ...productsOperations,
+  ...entitlementOperations,
+  ...alertsOperations,
+  ...healthOperations,
+  ...returnsOperations,
+  ...campaignsOperations,
+  ...leaderboardOperations,
 };
 
 type Operations = typeof OPERATIONS;

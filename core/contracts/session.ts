@@ -36,11 +36,22 @@ export type SellerAccount = z.infer<typeof sellerAccountSchema>;
 
 const sealedTokenSchema = z.string().max(8192);
 
+export const GRANT_KINDS = ['seller', 'ads'] as const;
+export type GrantKind = (typeof GRANT_KINDS)[number];
+
+export const codeRedemptionSchema = z.object({
+  code: z.string().max(128),
+  codeVerifier: z.string().min(43).max(128),
+});
+
+export const serverFeaturesSchema = z.object({ isLeaderboardEnabled: z.boolean() });
+
 export const sessionOperations = {
   redeemSellerCode: {
-    request: z.object({ code: z.string().max(128), codeVerifier: z.string().min(43).max(128) }),
+    request: codeRedemptionSchema,
     response: z.object({
       customToken: z.string(),
+      features: serverFeaturesSchema,
       sealedToken: sealedTokenSchema,
       account: sellerAccountSchema,
     }),
@@ -49,6 +60,7 @@ export const sessionOperations = {
     request: z.object({ sealedTokens: z.array(sealedTokenSchema).min(1).max(MAX_ACCOUNT_COUNT) }),
     response: z.object({
       customToken: z.string(),
+      features: serverFeaturesSchema,
       /** The accounts this phone still holds. The backend stores no store name. */
       accounts: z.array(sellerAccountSchema.omit({ storeName: true })),
     }),

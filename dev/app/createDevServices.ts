@@ -7,7 +7,10 @@ import type { DeviceServices } from '../../src/services/deviceServices';
 import { PORTS } from '../addresses';
 import BrowserDateField from './BrowserDateField';
 import { browserSecureStorage, createBrowserRowStorage } from './browserStorage';
+import { createBrowserWidgetPublisher } from './browserWidgetPublisher';
 import { getDevAddresses } from './devAddresses';
+import { createLocalBillingService } from './localBillingService';
+import { createLocalPushService } from './localPushService';
 import { createSimulatedClock } from './simulatedClock';
 import { connectToSimulator } from './simulatorConnection';
 
@@ -28,6 +31,7 @@ function createBrowserServices(): PlatformServices {
     secureStorage: browserSecureStorage,
     rowStorage: createBrowserRowStorage(),
     DateField: BrowserDateField,
+    widgetPublisher: createBrowserWidgetPublisher(),
     // The simulator's control panel holds the settings that a phone's system would.
     openSystemSettings: async () => void window.open(getDevAddresses().simulatorUrl),
     onConnectivityChange: (listener) => {
@@ -46,5 +50,7 @@ export function createDevServices(): DeviceServices {
     ...(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices()),
     clock: createSimulatedClock(),
     connectFirebase: connectFirebaseEmulators,
+    push: createLocalPushService(),
+    billing: createLocalBillingService(),
   };
 }

@@ -2,9 +2,12 @@ import { getAuth } from 'firebase-admin/auth';
 import type { AmazonSettings } from '../../backend/src/amazon/settings';
 import type { BackendContext } from '../../backend/src/context';
 import { SIGN_IN_RETURN_PATH, SIGN_IN_RETURN_URL } from '../../core/appLinks';
+import { HOUR_MS } from '../../core/time';
 import type { DevAddresses } from '../addresses';
 import { ADS_CLIENT, APPLICATION_ID, SELLER_CLIENT } from '../credentials';
 import { getProjectFirestore } from './emulatorApp';
+import { createLocalPurchaseVerifier } from './localPurchaseVerifier';
+import { createLocalPushSender } from './localPushSender';
 
 function getSimulatorSettings(simulatorUrl: string): AmazonSettings {
   const mapRegions = (prefix: string, suffix = '') => ({
@@ -39,5 +42,9 @@ export async function createDevContext(addresses: DevAddresses): Promise<Backend
     keyring: [{ id: 'dev', bytes: Buffer.alloc(32, 'development key') }],
     oauthUrl: `${addresses.functionsUrl}/oauth`,
     allowedReturnUrls: [SIGN_IN_RETURN_URL, `${addresses.appUrl}/${SIGN_IN_RETURN_PATH}`],
+    adsRefreshIntervalMs: 3 * HOUR_MS,
+    isLeaderboardEnabled: true,
+    pushSender: createLocalPushSender(addresses.simulatorUrl),
+    purchaseVerifier: createLocalPurchaseVerifier(addresses.simulatorUrl),
   };
 }

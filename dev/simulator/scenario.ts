@@ -12,6 +12,10 @@ const accountSchema = z.object({
   sellerId: z.string(),
   marketplaces: z.array(marketplace),
   storeName: z.string().optional(),
+  /** Accounts with the same value share one ads login and one global advertiser account. */
+  advertiser: z.string().optional(),
+  /** Marketplaces whose ads profile the login may view but not edit. */
+  viewOnlyAds: z.array(marketplace).optional(),
 });
 
 const productSchema = z.object({ asin: z.string(), title: z.string() });

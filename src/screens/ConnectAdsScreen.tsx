@@ -1,19 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import ActionButton from '../components/ActionButton';
+import ScrollPage from '../components/ScrollPage';
 import StateMessage from '../components/StateMessage';
 import type { ScreenProps } from '../navigation';
+import { connectAds } from '../services/session/connectAds';
 import { findAccount } from '../stores/accountsStore';
+import { selectShellTab } from '../stores/shellTabStore';
 
 export default function ConnectAdsScreen({ navigation, route }: ScreenProps<'ConnectAds'>) {
   const { t } = useTranslation();
-  const openDashboard = () => navigation.reset({ routes: [{ name: 'Shell' }] });
+  const account = findAccount(route.params.sellerId);
+
+  function openDashboard(): void {
+    selectShellTab('dashboard');
+    navigation.reset({ routes: [{ name: 'Shell' }] });
+  }
+
+  async function handleConnect(): Promise<void> {
+    if (account && (await connectAds(account)).error === null) openDashboard();
+  }
+
   return (
-    <SafeAreaView>
+    <ScrollPage>
       <StateMessage
         icon="check-circle"
-        title={t('signIn.connected', { storeName: findAccount(route.params.sellerId)?.storeName })}
-        action={{ label: t('signIn.continue'), onPress: openDashboard, testID: 'skip-ads' }}
+        title={t('signIn.connected', { storeName: account?.storeName })}
       />
-    </SafeAreaView>
+      <ActionButton label={t('signIn.connectAds')} onPress={handleConnect} testID="connect-ads" />
+      <ActionButton
+        appearance="plain"
+        label={t('signIn.skip')}
+        onPress={openDashboard}
+        testID="skip-ads"
+      />
+    </ScrollPage>
   );
 }

@@ -2,10 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PillTabs from '../components/PillTabs';
+import { useAdsSync } from '../hooks/useAdsSync';
+import { useAlertsSync } from '../hooks/useAlertsSync';
+import { useEntitlementSync } from '../hooks/useEntitlementSync';
+import { useHealthSync } from '../hooks/useHealthSync';
 import { useSalesSync } from '../hooks/useSalesSync';
 import { SHELL_TABS, selectShellTab, useShellTabStore } from '../stores/shellTabStore';
 import { defineStyles } from '../theme';
+import AccountHealthScreen from './AccountHealthScreen';
+import AnalyticsScreen from './AnalyticsScreen';
 import DashboardScreen from './DashboardScreen';
+import FeatureMenuScreen from './FeatureMenuScreen';
+import PushNotice from './shell/PushNotice';
 import StatusStrip from './shell/StatusStrip';
 
 export default function ShellScreen() {
@@ -14,6 +22,10 @@ export default function ShellScreen() {
   const insets = useSafeAreaInsets();
   const activeTab = useShellTabStore((state) => state.activeTab);
   useSalesSync();
+  useAdsSync();
+  useEntitlementSync();
+  useAlertsSync();
+  useHealthSync();
 
   const tabs = SHELL_TABS.map((value) => ({
     value,
@@ -27,7 +39,11 @@ export default function ShellScreen() {
         <StatusStrip />
         <PillTabs tabs={tabs} activeValue={activeTab} onSelect={selectShellTab} />
       </View>
+      <PushNotice />
       {activeTab === 'dashboard' && <DashboardScreen />}
+      {activeTab === 'analytics' && <AnalyticsScreen />}
+      {activeTab === 'health' && <AccountHealthScreen />}
+      {activeTab === 'menu' && <FeatureMenuScreen />}
     </View>
   );
 }

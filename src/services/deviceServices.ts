@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 import type { DateFieldProps } from '../components/NativeDateField';
+import type { WidgetPublisher } from '../widgets/widgetPublisher';
 import type { FirebaseClients } from './api/firebaseClients';
+import type { BillingService } from './billingService';
+import type { PushService } from './pushService';
 
 export type Unsubscribe = () => void;
 
@@ -34,6 +37,11 @@ export type DeviceServices = {
   DateField: ComponentType<DateFieldProps>;
   openSystemSettings: () => Promise<void>;
   onConnectivityChange: (listener: (isOnline: boolean) => void) => Unsubscribe;
+  widgetPublisher: WidgetPublisher;
+  /** Null in a build without a push adapter. */
+  push: PushService | null;
+  /** Null in a build without a store billing adapter. */
+  billing: BillingService | null;
 };
 
 let installedServices: DeviceServices | undefined;

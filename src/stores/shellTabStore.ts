@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export const SHELL_TABS = ['dashboard'] as const;
+export const SHELL_TABS = ['dashboard', 'analytics', 'health', 'menu'] as const;
 export type ShellTab = (typeof SHELL_TABS)[number];
 
 /** Not persisted: a seller opens the app for the Dashboard. */

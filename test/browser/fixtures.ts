@@ -27,6 +27,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     });
     await provide(new AppDriver(page, stack));
     stack.contextOverrides = {};
+    stack.backendLatencyMs = 0;
     expect(errorMessages).toEqual([]);
   },
 });

@@ -53,6 +53,7 @@ export class TestPhone {
     const codeVerifier = randomBytes(32).toString('base64url');
     const homeCountry = this.stack.simulator.ledger.accounts.get(sellerId)?.marketplaces[0] ?? 'US';
     const query = new URLSearchParams({
+      grant: 'seller',
       marketplace_id: getStore(homeCountry).id,
       redirect_uri: SIGN_IN_RETURN_URL,
       state: randomBytes(8).toString('hex'),
@@ -99,6 +100,14 @@ export class TestPhone {
     this.sealedTokens.set(sellerId, session.sealedToken);
     await this.openSession(session.customToken);
     return session;
+  }
+
+  /** `loginSellerId` is the login used on Amazon's page. */
+  async connectAds(sellerId: string, loginSellerId = sellerId) {
+    const { code, codeVerifier } = await this.giveConsent(loginSellerId, {
+      startParameters: { grant: 'ads' },
+    });
+    return this.callOperation('redeemAdsCode', { sellerId, code, codeVerifier });
   }
 
   /** Rejects with an error whose `code` is the backend's error code. */

@@ -68,6 +68,8 @@ export async function startTestStack({ usesFunctionsEmulator = false } = {}) {
     firestore: getProjectFirestore(addresses.firestoreProjectId),
     /** Replaces parts of the context of in-process functions. Cleared before each test. */
     contextOverrides: {} as Partial<BackendContext>,
+    /** Delays each request to the in-process `api` function, for benchmarks. */
+    backendLatencyMs: 0,
     createContext: async (): Promise<BackendContext> => ({
       ...(await createDevContext(addresses)),
       ...stack.contextOverrides,
@@ -79,6 +81,10 @@ export async function startTestStack({ usesFunctionsEmulator = false } = {}) {
   };
 
   const { api, oauth, devControl } = createDevFunctions(addresses, stack.createContext);
+  // Preflights are not delayed, since a phone sends none.
+  functionsApp.post('/api/:operation', (_request, _response, next) =>
+    setTimeout(next, stack.backendLatencyMs),
+  );
   functionsApp.use('/api', api).use('/oauth', oauth).use('/devControl', devControl);
   return stack;
 }

@@ -18,6 +18,8 @@ export type AccountDocument = {
   holders: Record<string, Holder>;
   /** The keys of `holders`, because Firestore cannot query map keys. */
   holderIds: string[];
+  /** Null while the account has no alert on and no report queued. */
+  pollDueAtMs: number | null;
 };
 
 export function getAccountsCollection(firestore: Firestore) {
@@ -59,7 +61,14 @@ export function saveAccountGrant(
   return firestore.runTransaction(async (transaction) => {
     const existing = (await transaction.get(reference)).data();
     const holders = { ...existing?.holders, [userId]: holder };
-    const account = { ...grant, revokedAtMs: null, holders, holderIds: Object.keys(holders) };
+    const account = {
+      pollDueAtMs: null,
+      ...existing,
+      ...grant,
+      revokedAtMs: null,
+      holders,
+      holderIds: Object.keys(holders),
+    };
     transaction.set(reference, account);
     return account;
   });

@@ -1,10 +1,12 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { GrantKind } from '../../../core/contracts/session';
 import type { MarketplaceId } from '../../../core/marketplaces';
 import { hashSecret } from '../crypto/secrets';
 import { addExpiry, readUnexpired, type Expiring } from './expiry';
 
 /** A sign-in whose browser is on Amazon's pages. Its secret is the `state` sent to Amazon. */
 export type PendingSignIn = {
+  grantKind: GrantKind;
   marketplaceId: MarketplaceId;
   returnUrl: string;
   appState: string;

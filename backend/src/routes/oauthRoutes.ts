@@ -3,6 +3,7 @@ import { parse as parseCookies } from 'cookie';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { marketplaceIdSchema } from '../../../core/contracts/primitives';
+import { GRANT_KINDS } from '../../../core/contracts/session';
 import type { BackendContext } from '../context';
 import { logFailure } from '../logFailure';
 import {
@@ -18,6 +19,7 @@ const STATE_COOKIE = '__session';
 const parameterSchema = z.string().min(1).max(2048);
 
 const startQuerySchema = z.object({
+  grant: z.enum(GRANT_KINDS),
   marketplace_id: marketplaceIdSchema,
   redirect_uri: parameterSchema,
   state: z.string().min(8).max(128),
@@ -32,6 +34,7 @@ const loginQuerySchema = z.object({
 
 const callbackQuerySchema = z.object({
   state: parameterSchema,
+  code: parameterSchema.optional(),
   spapi_oauth_code: parameterSchema.optional(),
   selling_partner_id: parameterSchema.optional(),
 });
@@ -45,6 +48,7 @@ type OauthHandler = (
 const handleStart: OauthHandler = async (context, request, response) => {
   const query = startQuerySchema.parse(request.query);
   const { state, consentUrl } = await startSignIn(context, {
+    grantKind: query.grant,
     marketplaceId: query.marketplace_id,
     returnUrl: query.redirect_uri,
     appState: query.state,
@@ -72,7 +76,7 @@ const handleCallback: OauthHandler = async (context, request, response) => {
   response.redirect(
     await finishSignIn(context, {
       state: query.state,
-      amazonCode: query.spapi_oauth_code,
+      amazonCode: query.spapi_oauth_code ?? query.code,
       claimedSellerId: query.selling_partner_id,
     }),
   );

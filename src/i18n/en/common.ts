@@ -3,6 +3,7 @@ import type { CountryCode } from '../../../core/marketplaces';
 
 export const common = {
   appName: 'Soldbell',
+  pro: 'Pro',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -13,6 +14,15 @@ export const common = {
   labeledFigure: '{{label}}: {{value}}',
   listPair: '{{first}} and {{last}}',
   channelWithStore: '{{country}} ({{storeName}})',
+  numberErrors: {
+    empty: 'Enter a number.',
+    notANumber: 'Use digits only, with a point or comma before any decimals.',
+    ambiguous:
+      'That could mean thousands or decimals. Write it without the separator, such as 1500, or with two decimals, such as 1.50.',
+    tooManyDecimals: 'That has too many decimal places.',
+    tooLarge: 'That number is too large.',
+    notPositive: 'Enter an amount above zero.',
+  },
   crashTitle: 'Something went wrong',
   crashMessage: 'Your figures are still on this phone.',
 };
@@ -39,6 +49,13 @@ export const shell = {
   tabs: { dashboard: 'Dashboard', analytics: 'Analytics', health: 'Health', menu: 'Menu' },
   moreStores: '{{storeName}} +{{count}}',
   refresh: 'Refresh',
+  menu: {
+    products: { title: 'Product ad spend', subtitle: 'See which products spent the money' },
+    campaigns: { title: 'Campaigns', subtitle: 'Enable, pause and change bids in bulk' },
+    alerts: { title: 'Alerts', subtitle: 'Sales, ad spend and account health' },
+    leaderboard: { title: 'Leaderboard', subtitle: 'Rank yourself under an anonymous handle' },
+    settings: { title: 'Settings', subtitle: 'Accounts, privacy and subscription' },
+  },
   status: {
     reconnect: 'Sign-in needed',
     offline: 'Offline',

@@ -7,7 +7,8 @@ export const signIn = {
   countryLabel: 'Where do you sell?',
   connectSeller: 'Connect seller account',
   connected: '{{storeName}} is connected',
-  continue: 'Continue',
+  connectAds: 'Connect ads',
+  skip: 'Skip',
   errors: {
     access_denied: 'The sign-in was cancelled, and nothing was connected. You can try again.',
     expired: 'The sign-in took too long. Please start it again.',

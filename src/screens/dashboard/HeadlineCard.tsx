@@ -12,6 +12,7 @@ import { formatAmount, formatCount } from '../../i18n/figures';
 import { defineStyles, gaps, radii } from '../../theme';
 import HeadlineExplanationSheet from './HeadlineExplanationSheet';
 import HeadlineNotes from './HeadlineNotes';
+import PendingSaleNote from './PendingSaleNote';
 
 const MAX_LARGE_LINE_COUNT = 3;
 
@@ -80,6 +81,7 @@ export default function HeadlineCard({
             />
           ))}
         </View>
+        <PendingSaleNote />
         <HeadlineNotes summary={summary} />
       </Pressable>
 

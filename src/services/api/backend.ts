@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type {
   ChunkOf,
   OperationName,
@@ -6,8 +7,11 @@ import type {
 } from '../../../core/contracts/operations';
 import { getErrorCode } from '../../../core/errors';
 import { setAccountRevoked } from '../../stores/accountsStore';
+import { markAdsRevoked } from '../../stores/adsConnectionsStore';
 import { discardFirebaseSession, ensureFirebaseSession } from '../session/firebaseSession';
 import { sendCall, sendStreamingCall, type CallOptions } from './transport';
+
+const limitBackgroundCalls = pLimit(3);
 
 async function runInSession<Response>(
   request: object,
@@ -22,6 +26,7 @@ async function runInSession<Response>(
   } catch (error) {
     if (getErrorCode(error) === 'unauthenticated') await discardFirebaseSession();
     if (getErrorCode(error) === 'auth_revoked' && sellerId) setAccountRevoked(sellerId, true);
+    if (getErrorCode(error) === 'ads_revoked' && sellerId) markAdsRevoked(sellerId);
     throw error;
   }
 }
@@ -33,6 +38,15 @@ export function callBackend<Name extends OperationName>(
   options?: CallOptions,
 ): Promise<ResponseOf<Name>> {
   return runInSession(request, () => sendCall(name, request, options));
+}
+
+/** For syncs that the seller is not waiting for. A few run at a time, so sales keep the network. */
+export function callBackendInBackground<Name extends OperationName>(
+  name: Name,
+  request: RequestOf<Name>,
+  options?: CallOptions,
+): Promise<ResponseOf<Name>> {
+  return limitBackgroundCalls(() => callBackend(name, request, options));
 }
 
 export function streamFromBackend<Name extends OperationName>(

@@ -1,6 +1,7 @@
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { OperationError } from '../../../core/errors';
 import { getAccounts, updateAccounts } from '../../stores/accountsStore';
+import { useServerFeaturesStore } from '../../stores/serverFeaturesStore';
 import { getFirebaseClients } from '../api/firebaseClients';
 import { sendCall } from '../api/transport';
 import { readSealedToken } from './sealedTokens';
@@ -28,9 +29,10 @@ async function resumeFromSealedTokens(): Promise<void> {
   if (sealedTokens.length === 0)
     throw new OperationError('auth_revoked', 'no sealed token is stored');
 
-  const { customToken, accounts } = await sendCall('resumeSession', { sealedTokens });
+  const { customToken, accounts, features } = await sendCall('resumeSession', { sealedTokens });
   await openFirebaseSession(customToken);
   updateAccounts(accounts);
+  useServerFeaturesStore.setState(features);
 }
 
 export async function ensureFirebaseSession(): Promise<void> {

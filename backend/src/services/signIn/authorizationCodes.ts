@@ -1,3 +1,4 @@
+import type { GrantKind } from '../../../../core/contracts/session';
 import { OperationError } from '../../../../core/errors';
 import { MINUTE_MS } from '../../../../core/time';
 import type { BackendContext } from '../../context';
@@ -8,15 +9,22 @@ import type { VerifiedSeller } from './verifySeller';
 
 const CODE_LIFETIME_MS = 2 * MINUTE_MS;
 
-const getCodeBinding = (code: string) => `authorization-code:${code}`;
+type GrantsByKind = { seller: VerifiedSeller; ads: { refreshToken: string } };
 
-export async function issueAuthorizationCode(
+const getCodeBinding = (kind: GrantKind, code: string) => `${kind}-code:${code}`;
+
+export async function issueAuthorizationCode<Kind extends GrantKind>(
   context: BackendContext,
-  seller: VerifiedSeller,
+  kind: Kind,
+  grant: GrantsByKind[Kind],
   codeChallenge: string,
 ): Promise<string> {
   const code = createRandomSecret();
-  const encryptedGrant = encryptText(context.keyring, JSON.stringify(seller), getCodeBinding(code));
+  const encryptedGrant = encryptText(
+    context.keyring,
+    JSON.stringify(grant),
+    getCodeBinding(kind, code),
+  );
   const expiresAtMs = context.getNowMs() + CODE_LIFETIME_MS;
   await authorizationCodes.create(
     context.firestore,
@@ -28,14 +36,15 @@ export async function issueAuthorizationCode(
 }
 
 /** A code is spent by its first use, even with the wrong `codeVerifier`. */
-export async function consumeAuthorizationCode(
+export async function consumeAuthorizationCode<Kind extends GrantKind>(
   context: BackendContext,
+  kind: Kind,
   { code, codeVerifier }: { code: string; codeVerifier: string },
-): Promise<VerifiedSeller> {
+): Promise<GrantsByKind[Kind]> {
   const stored = await authorizationCodes.consume(context.firestore, code, context.getNowMs());
   const grantJson =
     stored?.codeChallenge === hashSecret(codeVerifier)
-      ? decryptText(context.keyring, stored.encryptedGrant, getCodeBinding(code))
+      ? decryptText(context.keyring, stored.encryptedGrant, getCodeBinding(kind, code))
       : null;
   if (grantJson === null) {
     throw new OperationError(
@@ -43,5 +52,5 @@ export async function consumeAuthorizationCode(
       'code is unknown, used or expired, or codeVerifier is wrong',
     );
   }
-  return JSON.parse(grantJson) as VerifiedSeller;
+  return JSON.parse(grantJson) as GrantsByKind[Kind];
 }

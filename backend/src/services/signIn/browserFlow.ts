@@ -2,6 +2,7 @@ import type { SignInError } from '../../../../core/contracts/session';
 import { OperationError, getErrorCode, type ErrorCode } from '../../../../core/errors';
 import { getMarketplace } from '../../../../core/marketplaces';
 import { MINUTE_MS } from '../../../../core/time';
+import { buildAdsConsentUrl } from '../../amazon/ads/consent';
 import {
   buildConfirmationUrl,
   buildSellerConsentUrl,
@@ -42,9 +43,13 @@ export async function startSignIn(
     signIn,
     context.getNowMs() + SIGN_IN_LIFETIME_MS,
   );
-  const { countryCode } = getMarketplace(signIn.marketplaceId);
+  const { countryCode, region } = getMarketplace(signIn.marketplaceId);
   const consentRequest = { state, redirectUri: getRedirectUri(context) };
-  return { state, consentUrl: buildSellerConsentUrl(context.amazon, countryCode, consentRequest) };
+  const consentUrl =
+    signIn.grantKind === 'ads'
+      ? buildAdsConsentUrl(context.amazon, region, consentRequest)
+      : buildSellerConsentUrl(context.amazon, countryCode, consentRequest);
+  return { state, consentUrl };
 }
 
 /** Answers Amazon's Login URI hop with the URL that continues the sign-in. */
@@ -64,8 +69,20 @@ async function completeConsent(
   signIn: PendingSignIn,
   { amazonCode, claimedSellerId }: AmazonCallback,
 ): Promise<{ code: string } | { error: SignInError }> {
-  if (!amazonCode || !claimedSellerId) return { error: 'access_denied' };
+  if (!amazonCode) return { error: 'access_denied' };
   try {
+    if (signIn.grantKind === 'ads') {
+      const refreshToken = await exchangeAmazonCode(
+        context,
+        context.amazon.adsClient,
+        amazonCode,
+        getRedirectUri(context),
+      );
+      return {
+        code: await issueAuthorizationCode(context, 'ads', { refreshToken }, signIn.codeChallenge),
+      };
+    }
+    if (!claimedSellerId) return { error: 'seller_unverified' };
     const { sellerClient } = context.amazon;
     const refreshToken = await exchangeAmazonCode(
       context,
@@ -80,7 +97,9 @@ async function completeConsent(
       chosenMarketplace,
     });
     if ('error' in result) return result;
-    return { code: await issueAuthorizationCode(context, result.seller, signIn.codeChallenge) };
+    return {
+      code: await issueAuthorizationCode(context, 'seller', result.seller, signIn.codeChallenge),
+    };
   } catch (error) {
     logFailure('completeConsent', error);
     return { error: SIGN_IN_ERRORS_BY_CODE[getErrorCode(error)] ?? 'server_error' };

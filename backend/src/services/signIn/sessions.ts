@@ -21,7 +21,7 @@ export async function redeemSellerCode(
   request: RequestOf<'redeemSellerCode'>,
 ): Promise<ResponseOf<'redeemSellerCode'>> {
   const { sellerId, storeName, region, marketplaceIds, homeMarketplaceId, refreshToken } =
-    await consumeAuthorizationCode(context, request);
+    await consumeAuthorizationCode(context, 'seller', request);
   const userId = callerId ?? randomUUID();
   const nowMs = context.getNowMs();
   const holder = { sealId: randomUUID(), connectedAtMs: nowMs, homeMarketplaceId };
@@ -34,6 +34,7 @@ export async function redeemSellerCode(
   const seal: Seal = { userId, sellerId, sealId: holder.sealId, refreshToken };
   return {
     customToken: await context.auth.createCustomToken(userId),
+    features: { isLeaderboardEnabled: context.isLeaderboardEnabled },
     sealedToken: encryptText(context.keyring, JSON.stringify(seal), SEAL_BINDING),
     account: { ...describeAccount(account, holder, nowMs), storeName },
   };
@@ -67,5 +68,9 @@ export async function resumeSession(
   const accounts = validSeals
     .filter((seal) => seal.userId === userId)
     .map(({ account, holder }) => describeAccount(account, holder, nowMs));
-  return { customToken, accounts };
+  return {
+    customToken,
+    accounts,
+    features: { isLeaderboardEnabled: context.isLeaderboardEnabled },
+  };
 }

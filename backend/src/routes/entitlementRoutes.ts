@@ -1,0 +1,4 @@
+import type { entitlementOperations } from '../../../core/contracts/entitlement';
+import type { Routes } from './defineRoute';
+
+export const entitlementRoutes: Routes<typeof entitlementOperations> = {};

@@ -1,0 +1,4 @@
+import type { productsOperations } from '../../../core/contracts/products';
+import type { Routes } from './defineRoute';
+
+export const productsRoutes: Routes<typeof productsOperations> = {};

@@ -1,0 +1,3 @@
+import type { PollTask } from '../polling/pollTask';
+
+export const pollAdsReports: PollTask = async () => null;

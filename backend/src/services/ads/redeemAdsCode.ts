@@ -1,0 +1,38 @@
+import type { RequestOf, ResponseOf } from '../../../../core/contracts/operations';
+import { createAdsGrant } from '../../amazon/ads/adsApi';
+import { fetchSellerProfiles } from '../../amazon/ads/profiles';
+import type { BackendContext } from '../../context';
+import { saveAdsGrant } from '../../db/adsGrants';
+import type { AccountCaller } from '../accounts/accountAccess';
+import { consumeAuthorizationCode } from '../signIn/authorizationCodes';
+import { encryptAdsToken } from './adsAccess';
+
+/** Stores nothing when the login has no profile of this seller. */
+export async function redeemAdsCode(
+  context: BackendContext,
+  caller: AccountCaller,
+  request: RequestOf<'redeemAdsCode'>,
+): Promise<ResponseOf<'redeemAdsCode'>> {
+  const { sellerId, region } = caller.account;
+  const { refreshToken } = await consumeAuthorizationCode(context, 'ads', request);
+  const profiles = await fetchSellerProfiles(
+    { context, region, grant: createAdsGrant(context, refreshToken) },
+    sellerId,
+  );
+  if (profiles.length === 0) return { connection: null };
+
+  const consentedAtMs = context.getNowMs();
+  await saveAdsGrant(context.firestore, sellerId, {
+    userId: caller.userId,
+    encryptedRefreshToken: encryptAdsToken(context, caller, refreshToken),
+    consentedAtMs,
+    revokedAtMs: null,
+    profiles,
+  });
+  return {
+    connection: {
+      consentedAtMs,
+      marketplaceIds: profiles.map(({ marketplaceId }) => marketplaceId),
+    },
+  };
+}

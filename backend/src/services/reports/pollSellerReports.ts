@@ -1,0 +1,3 @@
+import type { PollTask } from '../polling/pollTask';
+
+export const pollSellerReports: PollTask = async () => null;

@@ -1,0 +1,3 @@
+export function createLocalBillingService() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createLocalPushService() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createLocalPurchaseVerifier(_simulatorUrl: string) {
+  return null;
+}

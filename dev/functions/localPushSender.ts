@@ -1,0 +1,3 @@
+export function createLocalPushSender(_simulatorUrl: string) {
+  return null;
+}

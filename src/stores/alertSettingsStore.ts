@@ -1,0 +1,4 @@
+import { z } from 'zod';
+import { createPersistedStore } from './createPersistedStore';
+
+export const useAlertSettingsStore = createPersistedStore('alertSettings', z.object({}), {});

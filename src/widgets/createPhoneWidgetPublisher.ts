@@ -1,0 +1,5 @@
+import type { WidgetPublisher } from './widgetPublisher';
+
+export function createPhoneWidgetPublisher(): WidgetPublisher {
+  return {};
+}
