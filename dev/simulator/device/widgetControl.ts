@@ -1,6 +1,23 @@
 import { Router } from 'express';
-import type { Simulator } from '../simulator';
+import { z } from 'zod';
+import { defineScenarioState, type Simulator } from '../simulator';
 
-export function createWidgetControl(_simulator: Simulator): Router {
-  return Router();
+const timelineSchema = z.object({
+  entries: z.array(z.object({ startMs: z.number(), lines: z.array(z.string()) })),
+});
+
+const getTimeline = defineScenarioState<z.infer<typeof timelineSchema>>(() => ({ entries: [] }));
+
+/** Plays the Home Screen: holds the published timeline and shows the entry that is due. */
+export function createWidgetControl(simulator: Simulator): Router {
+  return Router()
+    .post('/widgets', (request, response) => {
+      getTimeline(simulator).entries = timelineSchema.parse(request.body).entries;
+      response.json({});
+    })
+    .get('/widgets', (_request, response) => {
+      const { entries } = getTimeline(simulator);
+      const dueEntry = entries.findLast(({ startMs }) => startMs <= simulator.getNowMs());
+      response.json({ lines: (dueEntry ?? entries[0])?.lines ?? [] });
+    });
 }
