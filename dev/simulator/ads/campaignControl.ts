@@ -1,6 +1,8 @@
 import { Router } from 'express';
 import type { Simulator } from '../simulator';
 
-export function createCampaignControl(_simulator: Simulator): Router {
-  return Router();
+export function createCampaignControl(simulator: Simulator): Router {
+  return Router().get('/campaigns', (_request, response) => {
+    response.json([...simulator.ledger.campaigns.values()]);
+  });
 }

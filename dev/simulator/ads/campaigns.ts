@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import type { Simulator } from '../simulator';
+import { createCampaignQueries } from './campaignQueries';
 
-export function createCampaignsApi(_simulator: Simulator): Router {
-  return Router();
+export function createCampaignsApi(simulator: Simulator): Router {
+  return Router().use(createCampaignQueries(simulator));
 }

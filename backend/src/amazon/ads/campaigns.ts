@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import {
+  AD_PRODUCTS,
+  CAMPAIGN_STATES,
+  type AdProduct,
+  type CampaignState,
+} from '../../../../core/contracts/campaigns';
+import { getMarketplace } from '../../../../core/marketplaces';
+import { convertToMinor } from '../../../../core/money';
+import { adsIdSchema, type AdsConnection } from './adsApi';
+import { queryEntities } from './entityQueries';
+import type { AdsProfile } from './profiles';
+
+export type AdsCampaign = {
+  id: string;
+  adProduct: AdProduct;
+  name: string;
+  state: CampaignState;
+  /** `recurrence` is Amazon's open enum, such as `DAILY` or `LIFETIME`. */
+  budget: { amountMinor: number; recurrence: string } | null;
+  /** Amazon's open enum, such as `CPC` or `VCPM`. */
+  costType: string;
+};
+
+const budgetSchema = z.object({
+  recurrenceTimePeriod: z.string().nullish(),
+  budgetValue: z.object({
+    monetaryBudgetValue: z.object({ monetaryBudget: z.object({ value: z.number() }) }),
+  }),
+});
+
+const campaignSchema = z
+  .object({
+    campaignId: adsIdSchema,
+    name: z.string().nullish(),
+    state: z.string(),
+    budgets: z.array(budgetSchema.nullable().catch(null)).nullish(),
+    costType: z.string().nullish(),
+  })
+  .transform(({ campaignId, ...campaign }) => ({ id: campaignId, ...campaign }));
+
+/** Reads the campaigns of one ad product: those in `campaignIds`, or all of them. */
+export async function queryCampaigns(
+  connection: AdsConnection,
+  { profileId, marketplaceId }: AdsProfile,
+  filter: { adProduct: AdProduct; states: readonly CampaignState[]; campaignIds?: string[] },
+): Promise<AdsCampaign[]> {
+  const { currency } = getMarketplace(marketplaceId);
+  const campaigns = await queryEntities(
+    connection,
+    { ...filter, profileId, entityType: 'campaigns' },
+    campaignSchema,
+  );
+
+  return campaigns.flatMap(({ id, name, state: stateText, budgets, costType }) => {
+    const state = CAMPAIGN_STATES.find((candidate) => candidate === stateText.toLowerCase());
+    if (!state) return [];
+    const budget = budgets?.find((candidate) => candidate !== null);
+    return {
+      id,
+      adProduct: filter.adProduct,
+      name: name ?? id,
+      state,
+      budget: budget
+        ? {
+            amountMinor: convertToMinor(
+              budget.budgetValue.monetaryBudgetValue.monetaryBudget.value,
+              currency,
+            ),
+            recurrence: budget.recurrenceTimePeriod ?? 'DAILY',
+          }
+        : null,
+      // Sponsored Products campaigns carry no cost type, since they always pay per click.
+      costType: costType ?? 'CPC',
+    };
+  });
+}
+
+/** Reads the profile's campaigns of all three ad products. */
+export async function listCampaigns(
+  connection: AdsConnection,
+  profile: AdsProfile,
+  states: readonly CampaignState[] = CAMPAIGN_STATES,
+): Promise<AdsCampaign[]> {
+  const campaignLists = await Promise.all(
+    AD_PRODUCTS.map((adProduct) => queryCampaigns(connection, profile, { adProduct, states })),
+  );
+  return campaignLists.flat();
+}

@@ -1,0 +1,79 @@
+import type { Request } from 'express';
+import { prettifyError, type z } from 'zod';
+import type { Campaign } from '../scenario';
+import { getStore } from '../stores';
+import { createAdsApiError } from './authorization';
+
+export const AD_PRODUCTS = ['SPONSORED_PRODUCTS', 'SPONSORED_BRANDS', 'SPONSORED_DISPLAY'] as const;
+
+export type AdGroup = Campaign['adGroups'][number];
+export type Target = NonNullable<AdGroup['targets']>[number];
+
+/** Checks the media types and the body as Amazon does, with its error shape. */
+export function parseApiRequest<Schema extends z.ZodType>(
+  request: Request,
+  schema: Schema,
+  mediaType = 'application/json',
+): z.output<Schema> {
+  if (request.get('Content-Type') !== mediaType)
+    throw createAdsApiError(415, 'UNSUPPORTED_MEDIA_TYPE', `Content-Type must be ${mediaType}`);
+  if (request.get('Accept') !== mediaType)
+    throw createAdsApiError(406, 'NOT_ACCEPTABLE', `Accept must be ${mediaType}`);
+  const result = schema.safeParse(request.body);
+  if (!result.success) throw createAdsApiError(400, 'BAD_REQUEST', prettifyError(result.error));
+  return result.data;
+}
+
+const getCurrencyCode = (campaign: Campaign) => getStore(campaign.marketplace).currency;
+
+export function serializeCampaign(campaign: Campaign) {
+  const { id, adProduct, name, state, dailyBudget, costType = 'CPC' } = campaign;
+  const monetaryBudget = { value: Number(dailyBudget), currencyCode: getCurrencyCode(campaign) };
+  return {
+    campaignId: id,
+    adProduct,
+    name,
+    state,
+    budgets: [
+      {
+        budgetType: 'MONETARY',
+        recurrenceTimePeriod: 'DAILY',
+        budgetValue: { monetaryBudgetValue: { monetaryBudget } },
+      },
+    ],
+    costType: adProduct === 'SPONSORED_PRODUCTS' ? undefined : costType,
+  };
+}
+
+export function serializeAdGroup(campaign: Campaign, { id, defaultBid }: AdGroup) {
+  const hasBid = defaultBid !== undefined && campaign.adProduct !== 'SPONSORED_BRANDS';
+  return {
+    adGroupId: id,
+    campaignId: campaign.id,
+    adProduct: campaign.adProduct,
+    name: `Ad group ${id}`,
+    state: campaign.state === 'ARCHIVED' ? 'ARCHIVED' : 'ENABLED',
+    bid: hasBid
+      ? { defaultBid: Number(defaultBid), currencyCode: getCurrencyCode(campaign) }
+      : undefined,
+  };
+}
+
+export function serializeTarget(campaign: Campaign, adGroup: AdGroup, target: Target) {
+  const { id, bid, negative = false } = target;
+  return {
+    targetId: id,
+    campaignId: campaign.id,
+    adGroupId: adGroup.id,
+    adProduct: campaign.adProduct,
+    state: campaign.state === 'ARCHIVED' ? 'ARCHIVED' : 'ENABLED',
+    negative,
+    targetType: 'KEYWORD',
+    targetDetails: { keywordTarget: { keyword: `keyword ${id}`, matchType: 'EXACT' } },
+    // A target that inherits its ad group's bid has a currency and no amount.
+    bid: {
+      bid: bid === undefined ? undefined : Number(bid),
+      currencyCode: getCurrencyCode(campaign),
+    },
+  };
+}
