@@ -1,0 +1,17 @@
+import { StackActions } from '@react-navigation/native';
+import { selectPeriod } from './hooks/usePeriod';
+import { navigationRef } from './navigation';
+import { getAccounts } from './stores/accountsStore';
+import { restoreStores } from './stores/restoreStores';
+import { selectShellTab } from './stores/shellTabStore';
+
+/** Shows the Dashboard on Today. Safe to call before the navigator has mounted. */
+export async function openToday(): Promise<void> {
+  // A later restore would replace Today with the stored period.
+  await restoreStores();
+  if (getAccounts().length === 0) return;
+
+  await selectPeriod({ name: 'today' });
+  selectShellTab('dashboard');
+  if (navigationRef.isReady()) navigationRef.dispatch(StackActions.popTo('Shell'));
+}
