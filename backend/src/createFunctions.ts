@@ -1,7 +1,12 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest, type HttpsOptions } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 import type { BackendContext } from './context';
+import { POLL_JOB_PATH, createPollJobs, deletePollJob } from './db/pollSchedule';
 import { dispatchOperation } from './routes/dispatchOperation';
 import { handleOauthRequest } from './routes/oauthRoutes';
+import { POLL_TIMEOUT_SECONDS, pollAccount } from './services/polling/pollAccount';
+import { runPollTick } from './services/polling/runPollTick';
 
 export type BackendServices = {
   secrets: HttpsOptions['secrets'];
@@ -16,6 +21,25 @@ export function createFunctions({ secrets, createContext }: BackendServices) {
     ),
     oauth: onRequest({ secrets }, async (request, response) =>
       handleOauthRequest(await createContext(), request, response),
+    ),
+    pollTick: onSchedule(
+      { schedule: '* * * * *', secrets, timeoutSeconds: 300 },
+      async ({ scheduleTime }) => {
+        const context = await createContext();
+        await runPollTick(context, Date.parse(scheduleTime), (sellerIds, tickMs) =>
+          createPollJobs(context.firestore, sellerIds, tickMs),
+        );
+      },
+    ),
+    // One invocation per account, so that a slow seller delays no other.
+    pollJob: onDocumentCreated(
+      { document: POLL_JOB_PATH, secrets, memory: '512MiB', timeoutSeconds: POLL_TIMEOUT_SECONDS },
+      async ({ params }) => {
+        const context = await createContext();
+        const tickMs = Number(params.tickMs);
+        await pollAccount(context, params.sellerId, tickMs);
+        await deletePollJob(context.firestore, params.sellerId, tickMs);
+      },
     ),
   };
 }

@@ -28,7 +28,7 @@ function readRequired(parameter: { name: string; value(): string }): string {
 
 initializeApp();
 
-export const { api, oauth } = createFunctions({
+export const { api, oauth, pollTick, pollJob } = createFunctions({
   secrets: [sellerClientSecret, adsClientSecret, encryptionKeys],
   createContext: async () => ({
     firestore: getFirestore(),

@@ -1,8 +1,13 @@
 import { posix } from 'node:path';
 import { onRequest } from 'firebase-functions/https';
+import pLimit from 'p-limit';
 import type { BackendContext } from '../../backend/src/context';
 import { createFunctions } from '../../backend/src/createFunctions';
+import { pollAccount } from '../../backend/src/services/polling/pollAccount';
+import { runPollTick } from '../../backend/src/services/polling/runPollTick';
 import { PORTS, type DevAddresses } from '../addresses';
+
+const MAX_CONCURRENT_POLLS = 20;
 
 async function clearEmulatorData(
   { firestore, auth }: BackendContext,
@@ -16,16 +21,34 @@ async function clearEmulatorData(
   if (!response.ok) throw new Error(`clearing Firestore returned HTTP ${response.status}`);
 }
 
+/** Runs one tick without job documents, and resolves when all of its polls have ended. */
+export function runDirectTick(context: BackendContext): Promise<void> {
+  const limit = pLimit(MAX_CONCURRENT_POLLS);
+  return runPollTick(context, context.getNowMs(), (sellerIds, tickMs) =>
+    Promise.all(sellerIds.map((sellerId) => limit(pollAccount, context, sellerId, tickMs))),
+  );
+}
+
 /** The production functions, plus the endpoint through which the simulator drives them. */
 export function createDevFunctions(
   addresses: DevAddresses,
   createContext: () => Promise<BackendContext>,
 ) {
+  const functions = createFunctions({ secrets: [], createContext });
+  const actions = new Map<string, (context: BackendContext) => unknown>([
+    ['reset', (context) => clearEmulatorData(context, addresses.firestoreProjectId)],
+    ['poll', runDirectTick],
+    // The production path: job documents, each of which triggers `pollJob`.
+    [
+      'schedule',
+      ({ getNowMs }) =>
+        functions.pollTick.run({ scheduleTime: new Date(getNowMs()).toISOString() }),
+    ],
+  ]);
   const devControl = onRequest({ timeoutSeconds: 540 }, async (request, response) => {
-    const action = posix.basename(request.path);
-    if (action === 'reset')
-      await clearEmulatorData(await createContext(), addresses.firestoreProjectId);
-    response.sendStatus(204);
+    const runAction = actions.get(posix.basename(request.path));
+    await runAction?.(await createContext());
+    response.sendStatus(runAction ? 204 : 404);
   });
-  return { ...createFunctions({ secrets: [], createContext }), devControl };
+  return { ...functions, devControl };
 }

@@ -7,6 +7,7 @@ initializeEmulatorApp();
 
 const addresses = getDefaultAddresses(process.env.SOLDBELL_DEV_HOST);
 
-export const { api, oauth, devControl } = createDevFunctions(addresses, () =>
+// The emulator never fires a schedule, so `devControl` runs the ticks in place of `pollTick`.
+export const { api, oauth, pollJob, devControl } = createDevFunctions(addresses, () =>
   createDevContext(addresses),
 );

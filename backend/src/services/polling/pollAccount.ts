@@ -1,0 +1,60 @@
+import { MINUTE_MS, SECOND_MS } from '../../../../core/time';
+import type { BackendContext } from '../../context';
+import {
+  acquirePollLease,
+  releasePollLease,
+  requestPoll,
+  type PollLease,
+  type TaskDueTimes,
+} from '../../db/pollSchedule';
+import { logFailure } from '../../logFailure';
+import { pollAdsReports } from '../ads/pollAdsReports';
+import { pollSellerReports } from '../reports/pollSellerReports';
+import type { PollTask } from './pollTask';
+
+export const POLL_TIMEOUT_SECONDS = 120;
+
+const POLL_TASKS: Record<string, PollTask> = { pollAdsReports, pollSellerReports };
+
+/** Tasks run concurrently, and one that fails is retried at the next tick. */
+async function runDueTasks(
+  context: BackendContext,
+  { account, taskDueTimes }: PollLease,
+  tickMs: number,
+): Promise<TaskDueTimes> {
+  const nowMs = context.getNowMs();
+  const tasks = account.revokedAtMs === null ? POLL_TASKS : {};
+
+  async function runTaskIfDue(name: string, runTask: PollTask): Promise<number | null> {
+    const { [name]: dueAtMs = tickMs } = taskDueTimes;
+    if (dueAtMs === null || dueAtMs > nowMs) return dueAtMs;
+    try {
+      return await runTask(context, account, tickMs);
+    } catch (error) {
+      logFailure(name, error);
+      return tickMs + MINUTE_MS;
+    }
+  }
+
+  const entries = Object.entries(tasks).map(
+    async ([name, runTask]) => [name, await runTaskIfDue(name, runTask)] as const,
+  );
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+/** Runs the account's due tasks and schedules its next poll. Safe to repeat and to overlap. */
+export async function pollAccount(
+  context: BackendContext,
+  sellerId: string,
+  tickMs: number,
+): Promise<void> {
+  const { firestore, getNowMs } = context;
+  const leaseDurationMs = POLL_TIMEOUT_SECONDS * SECOND_MS;
+  const lease = await acquirePollLease(firestore, sellerId, getNowMs(), leaseDurationMs);
+  if (!lease) return;
+
+  const taskDueTimes = await runDueTasks(context, lease, tickMs);
+  const isScheduled = await releasePollLease(firestore, lease, taskDueTimes);
+  // The tasks may have missed whatever changed the account, such as a newly queued report.
+  if (!isScheduled) await requestPoll(firestore, sellerId, getNowMs());
+}

@@ -1,0 +1,10 @@
+import type { Simulator } from './simulator';
+
+const TICK_INTERVAL_MS = 60_000;
+
+/** Stands in for Cloud Scheduler: runs the backend's polling job once per real minute. */
+export function startPolling(simulator: Simulator): void {
+  setInterval(() => {
+    simulator.callDevBackend('poll').catch((error) => console.error(`Polling failed: ${error}`));
+  }, TICK_INTERVAL_MS);
+}
