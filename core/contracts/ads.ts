@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { accountRequestSchema, marketplaceIdSchema } from './primitives';
+import { accountRequestSchema, countSchema, daySchema, marketplaceIdSchema } from './primitives';
 import { codeRedemptionSchema } from './session';
 
 export const adsConnectionSchema = z.object({
@@ -7,6 +7,14 @@ export const adsConnectionSchema = z.object({
   /** The marketplaces that have an advertising profile. The others have no spend. */
   marketplaceIds: z.array(marketplaceIdSchema),
 });
+
+export const spendEstimateSchema = z.object({
+  day: daySchema,
+  spendMinor: countSchema,
+  /** European budgets can roll over at 00:00 UTC, after the local day has begun. */
+  mayIncludeYesterday: z.boolean(),
+});
+export type SpendEstimate = z.infer<typeof spendEstimateSchema>;
 
 export const adsOperations = {
   redeemAdsCode: {
