@@ -1,4 +1,13 @@
 import type { leaderboardOperations } from '../../../core/contracts/leaderboard';
-import type { Routes } from './defineRoute';
+import {
+  joinLeaderboard,
+  leaveLeaderboard,
+  rankLeaderboard,
+} from '../services/leaderboard/membership';
+import { defineUserRoute, requireUserId, type Routes } from './defineRoute';
 
-export const leaderboardRoutes: Routes<typeof leaderboardOperations> = {};
+export const leaderboardRoutes: Routes<typeof leaderboardOperations> = {
+  joinLeaderboard: defineUserRoute(joinLeaderboard),
+  rankLeaderboard: defineUserRoute(rankLeaderboard),
+  leaveLeaderboard: ({ context, userId }) => leaveLeaderboard(context, requireUserId(userId)),
+};
