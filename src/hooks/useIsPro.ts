@@ -1,3 +1,5 @@
+import { useEntitlementStore } from '../stores/entitlementStore';
+
 export function useIsPro(): boolean {
-  return false;
+  return useEntitlementStore((entitlement) => entitlement.pro);
 }

@@ -1,3 +1,37 @@
-export default function PaywallScreen() {
-  return null;
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import DetailLayout from '../components/DetailLayout';
+import InlineBanner from '../components/InlineBanner';
+import ScrollPage from '../components/ScrollPage';
+import { useIsPro } from '../hooks/useIsPro';
+import type { ScreenProps } from '../navigation';
+import { getDeviceServices } from '../services/deviceServices';
+import PlanOffer from './paywall/PlanOffer';
+import ProFeatures from './paywall/ProFeatures';
+
+export default function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+  const { billing } = getDeviceServices();
+  const { nextRoute } = route.params;
+
+  // Pro can also arrive without a tap, when a sync verifies a renewal or an approved payment.
+  useEffect(() => {
+    if (!isPro) return;
+    if (nextRoute) navigation.replace(nextRoute);
+    else navigation.goBack();
+  }, [isPro, navigation, nextRoute]);
+
+  return (
+    <DetailLayout title={t('paywall.title')}>
+      <ScrollPage>
+        <ProFeatures />
+        {billing ? (
+          <PlanOffer billing={billing} />
+        ) : (
+          <InlineBanner tone="neutral" message={t('paywall.unavailable')} />
+        )}
+      </ScrollPage>
+    </DetailLayout>
+  );
 }

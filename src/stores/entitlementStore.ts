@@ -1,4 +1,28 @@
-import { z } from 'zod';
+import { FREE_ENTITLEMENT, entitlementSchema } from '../../core/contracts/entitlement';
+import { getNowMs } from '../services/deviceServices';
+import { useAccountsStore } from './accountsStore';
 import { createPersistedStore } from './createPersistedStore';
 
-export const useEntitlementStore = createPersistedStore('entitlement', z.object({}), {});
+/** The backend's last answer. `useEntitlementSync` turns `pro` off at `expiresAt`. */
+export const useEntitlementStore = createPersistedStore(
+  'entitlement',
+  entitlementSchema,
+  FREE_ENTITLEMENT,
+);
+
+/** True from `expiresAt` until the entitlement is either renewed or locked. */
+export function isEntitlementOverdue(): boolean {
+  const { pro, expiresAt } = useEntitlementStore.getState();
+  return pro && (expiresAt === null || expiresAt <= getNowMs());
+}
+
+export function lockOverdueEntitlement(): void {
+  if (isEntitlementOverdue()) useEntitlementStore.setState({ pro: false });
+}
+
+// The entitlement belongs to the Firebase user, who is deleted with the last account.
+useAccountsStore.subscribe(({ accounts }, previous) => {
+  if (accounts.length === 0 && previous.accounts.length > 0) {
+    useEntitlementStore.setState(FREE_ENTITLEMENT);
+  }
+});

@@ -1,4 +1,7 @@
 import type { entitlementOperations } from '../../../core/contracts/entitlement';
-import type { Routes } from './defineRoute';
+import { presentPurchase } from '../services/entitlement/presentPurchase';
+import { defineUserRoute, type Routes } from './defineRoute';
 
-export const entitlementRoutes: Routes<typeof entitlementOperations> = {};
+export const entitlementRoutes: Routes<typeof entitlementOperations> = {
+  presentPurchase: defineUserRoute(presentPurchase),
+};
