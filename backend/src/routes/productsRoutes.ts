@@ -1,4 +1,7 @@
 import type { productsOperations } from '../../../core/contracts/products';
-import type { Routes } from './defineRoute';
+import { describeProducts } from '../services/products/describeProducts';
+import { defineAccountRoute, type Routes } from './defineRoute';
 
-export const productsRoutes: Routes<typeof productsOperations> = {};
+export const productsRoutes: Routes<typeof productsOperations> = {
+  describeProducts: defineAccountRoute(describeProducts),
+};
