@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, useQueryErrorResetBoundary } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { useLaunchRoute } from './src/hooks/useLaunchRoute';
 import { useSessionRecovery } from './src/hooks/useSessionRecovery';
@@ -11,6 +12,7 @@ import AlertSettingsScreen from './src/screens/AlertSettingsScreen';
 import AppSettingsScreen from './src/screens/AppSettingsScreen';
 import CampaignsScreen from './src/screens/CampaignsScreen';
 import ConnectAdsScreen from './src/screens/ConnectAdsScreen';
+import CrashScreen from './src/screens/CrashScreen';
 import HealthHistoryScreen from './src/screens/HealthHistoryScreen';
 import LeaderboardScreen from './src/screens/LeaderboardScreen';
 import PaywallScreen from './src/screens/PaywallScreen';
@@ -48,11 +50,14 @@ function RootStack() {
 }
 
 export default function App() {
+  const { reset: resetFailedQueries } = useQueryErrorResetBoundary();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <QueryClientProvider client={queryClient}>
         <StatusBar style="auto" />
-        <RootStack />
+        <ErrorBoundary FallbackComponent={CrashScreen} onReset={resetFailedQueries}>
+          <RootStack />
+        </ErrorBoundary>
       </QueryClientProvider>
     </SafeAreaProvider>
   );

@@ -16,6 +16,11 @@ export function sumKnownFigures(figures: Figure[]): Figure {
   return known.length === 0 ? null : known.reduce((sum, figure) => sum + figure, 0);
 }
 
+/** Null unless every figure is known. */
+export function sumCompleteFigures(figures: Figure[]): Figure {
+  return figures.includes(null) ? null : (sumKnownFigures(figures) ?? 0);
+}
+
 export function calculateNet(salesMinor: Figure, spendMinor: Figure): Figure {
   return subtractFigures(salesMinor, spendMinor);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MARKETPLACES } from '../marketplaces';
 import {
   accountRequestSchema,
   countSchema,
@@ -30,6 +31,13 @@ const salesChunkSchema = z.discriminatedUnion('ok', [
 ]);
 export type SalesChunk = z.infer<typeof salesChunkSchema>;
 
+/** `orderCounts` is indexed by the hour on the marketplace's clock. */
+export const hourlyOrdersSchema = z.object({
+  day: daySchema,
+  orderCounts: z.array(countSchema).length(24),
+});
+export type HourlyOrders = z.infer<typeof hourlyOrdersSchema>;
+
 export const salesOperations = {
   /** Streams one chunk per marketplace. `period` is clamped to the days Amazon serves. */
   streamSales: {
@@ -39,5 +47,15 @@ export const salesOperations = {
     }),
     chunk: salesChunkSchema,
     response: emptySchema,
+  },
+  getHourlyOrders: {
+    request: accountRequestSchema.extend({
+      days: z
+        .array(z.object({ marketplaceId: marketplaceIdSchema, day: daySchema }))
+        .max(MARKETPLACES.length),
+    }),
+    response: z.object({
+      results: z.array(hourlyOrdersSchema.extend({ marketplaceId: marketplaceIdSchema })),
+    }),
   },
 };

@@ -62,6 +62,20 @@ export class AppDriver {
     await expect(this.page.getByTestId('sync-status')).toHaveText('Up to date');
   }
 
+  async selectPeriod(preset: string): Promise<void> {
+    await this.page.getByTestId(`period-${preset}`).click();
+    await expect(this.page.getByTestId(`period-${preset}`)).toBeChecked();
+  }
+
+  async returnToForeground(): Promise<void> {
+    await this.page.evaluate(() => {
+      for (const value of ['hidden', 'visible']) {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }
+    });
+  }
+
   async openMenuItem(name: string): Promise<void> {
     await this.page.getByTestId('tab-menu').click();
     await this.page.getByTestId(`menu-${name}`).click();

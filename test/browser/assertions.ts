@@ -67,3 +67,28 @@ export async function expectAccessible(page: Page) {
     );
   expect(smallTargets).toEqual([]);
 }
+
+/** Expects no text to overflow its box or the screen, and no number to wrap onto a second line. */
+export async function expectNoClippedText(page: Page) {
+  function findClippedTexts() {
+    const clippedTexts = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      const element = node.parentElement;
+      // Chip rows scroll sideways, and names may end in an ellipsis.
+      if (!element.checkVisibility() || element.closest('[role=radiogroup], svg')) continue;
+      const isFigure = /^\D{0,5}\d[\d.,]*\D{0,4}$/.test(node.textContent);
+      if (!isFigure && getComputedStyle(element).textOverflow === 'ellipsis') continue;
+
+      const range = document.createRange();
+      range.selectNodeContents(node);
+      const overflows =
+        element.scrollWidth > element.clientWidth + 1 ||
+        element.getBoundingClientRect().right > innerWidth + 1;
+      if (overflows || (isFigure && range.getClientRects().length > 1))
+        clippedTexts.push(node.textContent);
+    }
+    return clippedTexts;
+  }
+  await expect.poll(() => page.evaluate(findClippedTexts)).toEqual([]);
+}

@@ -8,7 +8,6 @@ export const dashboard = {
   noOrders: 'No orders in this period',
   noSales: 'No sales',
   notUpdated: 'Not updated',
-  updating: 'Updating…',
   covers: 'Covers {{names}}',
   missing: 'Not included yet: {{names}}',
   partial: 'Some days are missing for {{names}}',
@@ -24,8 +23,8 @@ export const dashboard = {
   channelError: '{{names}}: {{reason}}',
   trend: 'Last 14 days',
   trendDescription: 'Orders on each of the last 14 days: {{counts}}',
-  lastWeekday: '{{orders}} by this hour last {{weekday}}',
-  lastWeek: '{{orders}} by this hour a week ago',
+  lastWeekday: 'By this hour last {{weekday}}: {{orders}}',
+  lastWeek: 'By this hour a week ago: {{orders}}',
   explanation: {
     open: 'What this number counts',
     title: 'About this number',

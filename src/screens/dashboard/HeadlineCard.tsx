@@ -12,6 +12,8 @@ import { formatAmount, formatCount } from '../../i18n/figures';
 import { defineStyles, gaps, radii } from '../../theme';
 import HeadlineExplanationSheet from './HeadlineExplanationSheet';
 import HeadlineNotes from './HeadlineNotes';
+import LastWeekComparison from './LastWeekComparison';
+import OrderTrend from './OrderTrend';
 import PendingSaleNote from './PendingSaleNote';
 
 const MAX_LARGE_LINE_COUNT = 3;
@@ -30,6 +32,7 @@ export default function HeadlineCard({
   if (activeChannels.length === 0) return null;
 
   const dates = formatDayRange(activeChannels.map(({ range }) => range).reduce(mergeRanges));
+  const isToday = period.name === 'today';
   const openExplanation = () => setIsExplanationOpen(true);
 
   return (
@@ -54,14 +57,22 @@ export default function HeadlineCard({
 
       {/* Screen readers use the button above, and read each figure in here on its own. */}
       <Pressable accessible={false} tabIndex={-1} onPress={openExplanation} style={styles.body}>
-        <LabeledFigure
-          label={t('dashboard.orders')}
-          value={formatCount(orderCount)}
-          variant="display"
-          color="onFill"
-          labelColor="headlineMuted"
-          testID="headline-orders"
-        />
+        <View>
+          <View style={styles.ordersRow}>
+            {' '}
+            <LabeledFigure
+              style={styles.orders}
+              label={t('dashboard.orders')}
+              value={formatCount(orderCount)}
+              variant="display"
+              color="onFill"
+              labelColor="headlineMuted"
+              testID="headline-orders"
+            />
+            {isToday && <OrderTrend channelSales={activeChannels} />}
+          </View>
+          {isToday && <LastWeekComparison channelSales={activeChannels} />}
+        </View>
         {orderCount === 0 && activeChannels.every(({ isComplete }) => isComplete) && (
           <ThemedText variant="label" color="onFill">
             {t('dashboard.noOrders')}
@@ -106,6 +117,8 @@ const useStyles = defineStyles((palette) => ({
   },
   period: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   body: { gap: gaps.medium, paddingHorizontal: gaps.page, paddingBottom: gaps.card },
+  ordersRow: { flexDirection: 'row', alignItems: 'center', gap: gaps.large },
+  orders: { flex: 1 },
   salesLines: {
     gap: gaps.small,
     paddingVertical: gaps.medium,

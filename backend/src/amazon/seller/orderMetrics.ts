@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import { z } from 'zod';
 import type { SalesRow } from '../../../../core/contracts/sales';
 import { addDays, listDays, type Day, type DayRange } from '../../../../core/days';
@@ -13,6 +14,8 @@ export const ORDER_METRICS_RATE_LIMIT = {
   tokensPerSecond: 0.5,
   burst: 15,
 };
+
+const MIN_HOURS_PER_DAY = 23;
 
 /** Amazon's model declares a string, and production sends a number. */
 export const decimalAmountSchema = z.union([
@@ -85,4 +88,34 @@ export async function fetchDailySales(
       convertToMinor(metric.totalSales.amount, marketplace.currency),
     ];
   });
+}
+
+/** Indexed by local hour. The hour that repeats when daylight saving ends holds both. */
+export async function fetchHourlyOrderCounts(
+  connection: SellerConnection,
+  marketplace: Marketplace,
+  day: Day,
+): Promise<number[]> {
+  const metrics = await fetchOrderMetrics(
+    connection,
+    marketplace,
+    { start: day, end: day },
+    'Hour',
+  );
+  if (metrics.length < MIN_HOURS_PER_DAY) {
+    throw new OperationError(
+      'unexpected_response',
+      `getOrderMetrics has ${metrics.length} hourly rows for ${day}`,
+    );
+  }
+  const localHours = metrics.map(
+    ({ interval }) =>
+      DateTime.fromISO(interval.slice(0, interval.indexOf('--')), { zone: marketplace.timeZone })
+        .hour,
+  );
+  return Array.from({ length: 24 }, (_, hour) =>
+    metrics
+      .filter((_metric, index) => localHours[index] === hour)
+      .reduce((sum, { orderCount }) => sum + orderCount, 0),
+  );
 }

@@ -16,6 +16,8 @@ import { openSellerConnection } from '../accounts/sellerConnection';
 
 // The time in which an empty bucket refills completely.
 const MAX_QUEUE_DELAY_MS = 30_000;
+// Amazon's bucket starts refilling when the first call arrives, which is later than our reservation.
+const TRANSIT_MARGIN_MS = 1000;
 
 async function fetchSalesChunk(
   connection: SellerConnection,
@@ -71,7 +73,7 @@ export async function streamSales(
         sendChunk({ ok: false, marketplaceId, errorCode: 'throttled' });
         return;
       }
-      await delay(delayMs);
+      if (delayMs > 0) await delay(delayMs + TRANSIT_MARGIN_MS);
       sendChunk(await fetchSalesChunk(connection, marketplaceId, period));
     }),
   );
