@@ -1,3 +1,89 @@
-export default function ProductAdSpendScreen() {
-  return null;
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { rankProductsBySpend } from '../../core/productRanking';
+import ChoiceChips from '../components/ChoiceChips';
+import DetailLayout from '../components/DetailLayout';
+import StateMessage from '../components/StateMessage';
+import { useChannels } from '../hooks/useChannels';
+import { usePeriod } from '../hooks/usePeriod';
+import { useProductAds } from '../hooks/useProductAds';
+import { getChannelName } from '../i18n/names';
+import type { ScreenProps } from '../navigation';
+import { defineStyles, gaps } from '../theme';
+import AdsStatusNotices from './ads/AdsStatusNotices';
+import PeriodPicker from './period/PeriodPicker';
+import CoverageNotes from './products/CoverageNotes';
+import EmptySpendState from './products/EmptySpendState';
+import SpendList from './products/SpendList';
+
+const ALL_CHANNELS = 'all';
+
+export default function ProductAdSpendScreen({ navigation, route }: ScreenProps<'ProductAdSpend'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const channels = useChannels();
+  const period = usePeriod();
+  const { channelProducts, isLoading } = useProductAds(period);
+  const { channelKey = ALL_CHANNELS } = route.params;
+
+  const selectedProducts = useMemo(
+    () => channelProducts.filter(({ channel }) => [ALL_CHANNELS, channel.key].includes(channelKey)),
+    [channelProducts, channelKey],
+  );
+  const rankings = useMemo(() => rankProductsBySpend(selectedProducts), [selectedProducts]);
+
+  const channelChoices = [
+    { value: ALL_CHANNELS, label: t('products.allMarketplaces'), testID: 'products-filter-all' },
+    ...channels.map((channel) => ({
+      value: channel.key,
+      label: getChannelName(channel),
+      testID: `products-filter-${channel.marketplace.countryCode}`,
+    })),
+  ];
+
+  return (
+    <DetailLayout title={t('products.title')}>
+      <View style={styles.filters}>
+        <PeriodPicker />
+        {channels.length > 1 && (
+          <ChoiceChips
+            accessibilityLabel={t('products.marketplace')}
+            choices={channelChoices}
+            selectedValue={channelKey}
+            onSelect={(value) => navigation.setParams({ channelKey: value })}
+          />
+        )}
+      </View>
+      <SpendList
+        // A new selection starts at the top.
+        key={JSON.stringify([period, channelKey])}
+        rankings={rankings}
+        header={
+          <View style={styles.header}>
+            <AdsStatusNotices />
+            <CoverageNotes channelProducts={selectedProducts} />
+          </View>
+        }
+        emptyState={
+          isLoading ? (
+            <StateMessage isLoading title={t('common.loading')} />
+          ) : (
+            <EmptySpendState channelProducts={selectedProducts} />
+          )
+        }
+      />
+    </DetailLayout>
+  );
 }
+
+const useStyles = defineStyles((palette) => ({
+  filters: {
+    gap: gaps.small,
+    paddingHorizontal: gaps.page,
+    paddingVertical: gaps.medium,
+    borderBottomWidth: 1,
+    borderColor: palette.border,
+  },
+  header: { gap: gaps.large, paddingTop: gaps.large },
+}));
