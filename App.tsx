@@ -6,6 +6,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { useLaunchRoute } from './src/hooks/useLaunchRoute';
 import { useSessionRecovery } from './src/hooks/useSessionRecovery';
+import { useTodayLink } from './src/hooks/useTodayLink';
 import { navigationRef, type RootStackParams } from './src/navigation';
 import AddAccountScreen from './src/screens/AddAccountScreen';
 import AlertSettingsScreen from './src/screens/AlertSettingsScreen';
@@ -28,6 +29,7 @@ function RootStack() {
   const launchRoute = useLaunchRoute();
   const theme = useNavigationTheme();
   useSessionRecovery();
+  useTodayLink();
   if (!launchRoute) return null;
 
   return (

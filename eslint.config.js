@@ -46,6 +46,11 @@ module.exports = defineConfig([
             ),
             forbidImports('./core', ['./src', './backend']),
             forbidImports(APP, './backend'),
+            // No figure that a seller sees is ever converted, so only the leaderboard has rates.
+            forbidImports(
+              [...APP, './backend', './core/*.ts', './core/!(leaderboard)/**'],
+              './core/leaderboard/roughRates.ts',
+            ),
             forbidImports('./backend', './src'),
             forbidImports('./dev/simulator', ['./core', './backend', './src']),
             forbidImports('./src/components', [

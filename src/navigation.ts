@@ -6,7 +6,7 @@ import type {
 
 export type RootStackParams = {
   Welcome: undefined;
-  ConnectAds: { sellerId: string };
+  ConnectAds: { sellerId: string; wasAlreadyConnected?: boolean };
   Shell: undefined;
   AddAccount: undefined;
   AppSettings: undefined;

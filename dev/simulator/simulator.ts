@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import pLimit from 'p-limit';
 import { Ledger } from './ledger';
 import { scenarioSchema, type ScenarioInput } from './scenario';
 
@@ -12,6 +13,8 @@ export class Simulator {
   );
   readonly url: string;
   readonly functionsUrl: string;
+  // A timed poll must not overlap an advance of the clock or a reset.
+  private readonly runExclusively = pLimit(1);
 
   constructor(url: string, functionsUrl: string) {
     this.url = url;
@@ -42,7 +45,9 @@ export class Simulator {
   }
 
   async callDevBackend(action: 'reset' | 'poll'): Promise<void> {
-    const response = await fetch(`${this.functionsUrl}/devControl/${action}`, { method: 'POST' });
+    const response = await this.runExclusively(() =>
+      fetch(`${this.functionsUrl}/devControl/${action}`, { method: 'POST' }),
+    );
     if (!response.ok) throw new Error(`devControl/${action} returned HTTP ${response.status}`);
   }
 }

@@ -6,6 +6,7 @@ import { PORTS, getDefaultAddresses } from '../addresses';
 import { getTestLogin } from '../credentials';
 import { DEMO_SELLER_ID, startDemoSeller } from '../simulator/demo/demoSeller';
 import { startSimulator } from '../simulator/server';
+import { startPolling } from '../simulator/startPolling';
 import { assertEmulatorsCanStart, startEmulators, warmFunctions } from './emulators';
 import { SetupError, assertPortsAvailable } from './prerequisites';
 import { registerCleanup, runWithCleanup, startService } from './processes';
@@ -58,6 +59,7 @@ runWithCleanup(async () => {
   registerCleanup(server.close);
   startDemoSeller(server.simulator);
   await warmFunctions();
+  startPolling(server.simulator);
 
   console.log(`
 Soldbell is ready.

@@ -1,19 +1,22 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import { defineStyles, gaps, radii } from '../theme';
+import Glyph, { type GlyphName } from './Glyph';
 import Tappable from './Tappable';
 import ThemedText from './ThemedText';
 
 // Leaves part of the previous chip in view, which shows that the row scrolls.
 const SELECTED_CHIP_INSET = 96;
 
-export type Choice<Value> = { value: Value; label: string; testID?: string };
+export type Choice<Value> = { value: Value; label: string; icon?: GlyphName; testID?: string };
 
 type ChoiceChipsProps<Value> = {
   accessibilityLabel: string;
   choices: Choice<Value>[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
+  /** `underline` is for a row of views that stands above a row of chips. */
+  appearance?: 'chips' | 'underline';
 };
 
 /** A single-choice row that scrolls sideways, through the padding of its page. */
@@ -22,8 +25,10 @@ export default function ChoiceChips<Value extends string>({
   choices,
   selectedValue,
   onSelect,
+  appearance = 'chips',
 }: ChoiceChipsProps<Value>) {
   const styles = useStyles();
+  const isUnderline = appearance === 'underline';
   const scrollViewRef = useRef<ScrollView>(null);
   const chipOffsets = useRef(new Map<Value, number>());
 
@@ -47,11 +52,12 @@ export default function ChoiceChips<Value extends string>({
       aria-label={accessibilityLabel}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
+      style={[styles.row, isUnderline && styles.underlineRow]}
+      contentContainerStyle={isUnderline ? styles.underlineContent : styles.content}
     >
-      {choices.map(({ value, label, testID }) => {
+      {choices.map(({ value, label, icon, testID }) => {
         const isSelected = value === selectedValue;
+        const color = isSelected ? 'primary' : 'textMuted';
         return (
           <Tappable
             key={value}
@@ -60,9 +66,14 @@ export default function ChoiceChips<Value extends string>({
             testID={testID}
             onPress={() => onSelect(value)}
             onLayout={(event) => handleChipLayout(value, event)}
-            style={[styles.chip, isSelected && styles.selectedChip]}
+            style={
+              isUnderline
+                ? [styles.choice, styles.underline, isSelected && styles.selectedUnderline]
+                : [styles.choice, styles.chip, isSelected && styles.selectedChip]
+            }
           >
-            <ThemedText variant="label" color={isSelected ? 'primary' : 'textMuted'}>
+            {icon && <Glyph name={icon} size={14} color={color} />}
+            <ThemedText variant={isUnderline ? 'strong' : 'label'} color={color}>
               {label}
             </ThemedText>
           </Tappable>
@@ -75,14 +86,26 @@ export default function ChoiceChips<Value extends string>({
 const useStyles = defineStyles((palette) => ({
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gaps.page },
   content: { gap: gaps.small, paddingHorizontal: gaps.page },
-  chip: {
+  choice: {
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: gaps.card,
+    gap: gaps.tight,
+    paddingHorizontal: gaps.medium,
+  },
+  chip: {
     borderRadius: radii.row,
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
   selectedChip: { borderColor: palette.primary, backgroundColor: palette.infoFill },
+  underlineRow: {
+    borderBottomWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  underlineContent: { gap: gaps.tight, paddingHorizontal: gaps.small },
+  underline: { borderBottomWidth: 3, borderColor: 'transparent' },
+  selectedUnderline: { borderColor: palette.primary },
 }));

@@ -7,7 +7,7 @@ function getCurrentMinuteMs(): number {
   return Math.floor(getNowMs() / MINUTE_MS) * MINUTE_MS;
 }
 
-function subscribeToTime(onChange: () => void): () => void {
+export function subscribeToTime(onChange: () => void): () => void {
   const timer = setInterval(onChange, SECOND_MS);
   const unsubscribeFromFocus = focusManager.subscribe(onChange);
   const unsubscribeFromClock = getDeviceServices().clock.onAdjust(onChange);

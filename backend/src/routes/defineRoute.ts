@@ -1,3 +1,4 @@
+import type { Request as HttpRequest } from 'express';
 import type {
   ChunkOf,
   OperationName,
@@ -15,6 +16,7 @@ import {
 
 export type Call<Request, Chunk> = {
   context: BackendContext;
+  rawRequest: HttpRequest;
   /** From the verified Firebase ID token. */
   userId: string | null;
   /** Validates lazily, so that a caller is authenticated before its input is examined. */
@@ -40,7 +42,7 @@ type Service<Caller, Request, Response, Chunk> = (
   sendChunk: (chunk: Chunk) => void,
 ) => Promise<Response>;
 
-function requireUserId(userId: string | null): string {
+export function requireUserId(userId: string | null): string {
   if (userId === null) throw new OperationError('unauthenticated', 'request has no ID token');
   return userId;
 }

@@ -55,6 +55,7 @@ export async function dispatchOperation(
   try {
     const result = await route({
       context,
+      rawRequest: request.rawRequest,
       userId: request.auth?.uid ?? null,
       parseRequest: () => parseRequestData(contract, request.data),
       sendChunk: (chunk) => void response?.sendChunk(contract.chunk?.parse(chunk)),
