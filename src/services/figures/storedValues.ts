@@ -10,7 +10,10 @@ export const MAX_VALUE_LENGTH = 500_000;
 
 export type StoredEntry = [key: string, value: unknown];
 
-function parseStoredValue<Value>(json: string | null, schema: z.ZodType<Value>): Value | null {
+export function parseStoredValue<Value>(
+  json: string | null,
+  schema: z.ZodType<Value>,
+): Value | null {
   if (json === null) return null;
   try {
     return schema.parse(JSON.parse(json));
