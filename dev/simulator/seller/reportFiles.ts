@@ -1,6 +1,28 @@
-import { Router } from 'express';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { Router, type Response } from 'express';
 import type { Simulator } from '../simulator';
+import { getReportState } from './reportState';
 
-export function createSellerReportFiles(_simulator: Simulator): Router {
-  return Router();
+const compress = promisify(gzip);
+
+function sendXmlError(response: Response, status: number, code: string): void {
+  response.status(status).type('xml').send(`<Error><Code>${code}</Code></Error>`);
+}
+
+/** The file host behind presigned URLs. */
+export function createSellerReportFiles(simulator: Simulator): Router {
+  return Router().get('/seller/:signature', async (request, response) => {
+    if (request.get('authorization') || request.get('x-amz-access-token')) {
+      return sendXmlError(response, 400, 'InvalidArgument');
+    }
+    const download = getReportState(simulator).downloads.get(request.params.signature);
+    if (!download || download.expiresAtMs < simulator.getNowMs()) {
+      return sendXmlError(response, 403, 'AccessDenied');
+    }
+    const { file, isGzipped } = download;
+    // Unlike Express's `set`, `setHeader` adds no charset.
+    response.setHeader('Content-Type', file.contentType).setHeader('Content-Encoding', 'identity');
+    response.end(isGzipped ? await compress(file.body) : file.body);
+  });
 }

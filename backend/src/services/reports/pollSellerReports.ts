@@ -1,3 +1,8 @@
+import { HEALTH_QUEUE } from '../health/refreshHealth';
 import type { PollTask } from '../polling/pollTask';
+import { advanceSellerQueue } from './sellerReportDriver';
 
-export const pollSellerReports: PollTask = async () => null;
+/** Advances the reports that are already queued, so that they are ready when a phone returns. */
+export const pollSellerReports: PollTask = async (context, account) => {
+  return (await advanceSellerQueue(context, account, HEALTH_QUEUE)).nextDueAtMs;
+};
