@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page, type Route } from '@playwright/test';
+import { expect, type Locator, type Page, type Request, type Route } from '@playwright/test';
 import { getTestLogin } from '../../dev/credentials';
 import type { ScenarioInput } from '../../dev/simulator/scenario';
 import type { TestStack } from '../support/testStack';
@@ -9,10 +9,18 @@ const abortAsOffline = (route: Route) => route.abort('internetdisconnected');
 export class AppDriver {
   readonly page: Page;
   private readonly stack: TestStack;
+  private readonly pendingCalls = new Set<Request>();
 
   constructor(page: Page, stack: TestStack) {
     this.page = page;
     this.stack = stack;
+    page.on(
+      'request',
+      (request) => request.url().includes('/api/') && this.pendingCalls.add(request),
+    );
+    page.on('requestfinished', (request) => this.pendingCalls.delete(request));
+    page.on('requestfailed', (request) => this.pendingCalls.delete(request));
+    page.on('framenavigated', () => this.pendingCalls.clear());
   }
 
   private readonly isRemoteUrl = (url: URL) => url.origin !== this.stack.addresses.appUrl;
@@ -60,6 +68,19 @@ export class AppDriver {
 
   async waitForSalesSync(): Promise<void> {
     await expect(this.page.getByTestId('sync-status')).toHaveText('Up to date');
+  }
+
+  /** Waits until the shell is mounted, its thread is idle and no backend call is in flight. */
+  async waitForIdle(): Promise<void> {
+    await expect(this.page.getByTestId('sync-status')).not.toHaveText('Updating…');
+    await expect(async () => {
+      await this.page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+      expect(this.pendingCalls.size).toBe(0);
+    }).toPass({ intervals: [100] });
+  }
+
+  async waitForAdsImport(): Promise<void> {
+    await this.waitForIdle();
   }
 
   async selectPeriod(preset: string): Promise<void> {
