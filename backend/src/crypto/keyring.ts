@@ -14,7 +14,7 @@ export type Keyring = [EncryptionKey, ...EncryptionKey[]];
 function parseKey(entry: string): EncryptionKey {
   const [id = '', encodedKey = ''] = entry.trim().split(':');
   const bytes = Buffer.from(encodedKey, 'base64');
-  if (!/^\w+$/.test(id) || bytes.length !== KEY_BYTES) {
+  if (!/^\w{1,32}$/.test(id) || bytes.length !== KEY_BYTES) {
     throw new Error(`each ENCRYPTION_KEYS entry must be <id>:<${KEY_BYTES} bytes in base64>`);
   }
   return { id, bytes };
@@ -23,7 +23,21 @@ function parseKey(entry: string): EncryptionKey {
 /** Parses `id:base64,id:base64`, newest key first. */
 export function parseKeyring(text: string): Keyring {
   const [currentEntry = '', ...olderEntries] = text.split(',');
-  return [parseKey(currentEntry), ...olderEntries.map(parseKey)];
+  const keyring: Keyring = [parseKey(currentEntry), ...olderEntries.map(parseKey)];
+  if (new Set(keyring.map(({ id }) => id)).size < keyring.length) {
+    throw new Error('ENCRYPTION_KEYS has a duplicate key id');
+  }
+  return keyring;
+}
+
+/** The id of the key that encrypted `encrypted`, or null if the text is not a ciphertext. */
+export function getKeyId(encrypted: string): string | null {
+  return /^(\w{1,32})\.[\w-]+$/.exec(encrypted)?.[1] ?? null;
+}
+
+/** The ciphertexts of one key sort from `start` up to, but not including, `end`. */
+export function getCiphertextRange(keyId: string): { start: string; end: string } {
+  return { start: `${keyId}.`, end: `${keyId}/` };
 }
 
 /** `binding` is authenticated data: the ciphertext decrypts only with the same value. */
@@ -36,12 +50,12 @@ export function encryptText([key]: Keyring, plaintext: string, binding: string):
 
 /** Returns null for a forged or foreign ciphertext. A missing key is our fault, and throws. */
 export function decryptText(keyring: Keyring, encrypted: string, binding: string): string | null {
-  const [keyId, payload] = encrypted.split('.');
-  if (payload === undefined) return null;
+  const keyId = getKeyId(encrypted);
+  if (keyId === null) return null;
   const key = keyring.find(({ id }) => id === keyId);
   if (!key) throw new OperationError('internal', 'ciphertext key id is not in ENCRYPTION_KEYS');
 
-  const bytes = Buffer.from(payload, 'base64url');
+  const bytes = Buffer.from(encrypted.slice(keyId.length + 1), 'base64url');
   const ciphertextOffset = IV_BYTES + TAG_BYTES;
   try {
     const decipher = createDecipheriv(ALGORITHM, key.bytes, bytes.subarray(0, IV_BYTES), {

@@ -1,12 +1,20 @@
-import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type CollectionReference,
+  type DocumentReference,
+  type Firestore,
+} from 'firebase-admin/firestore';
 import type { MarketplaceId, Region } from '../../../core/marketplaces';
 
 export type Holder = {
-  /** Changes at each sign-in, which invalidates this user's earlier sealed token. */
+  /** New each time the user becomes a holder, so a sealed token from before a sign-out stays invalid. */
   sealId: string;
   connectedAtMs: number;
   homeMarketplaceId: MarketplaceId;
 };
+
+/** By user id. */
+export type Holders = Record<string, Holder>;
 
 /** Everything else about an account is in subcollections, and is deleted with it. */
 export type AccountDocument = {
@@ -15,7 +23,7 @@ export type AccountDocument = {
   marketplaceIds: MarketplaceId[];
   encryptedRefreshToken: string;
   revokedAtMs: number | null;
-  holders: Record<string, Holder>;
+  holders: Holders;
   /** The keys of `holders`, because Firestore cannot query map keys. */
   holderIds: string[];
   /** Null while the account has no alert on and no report queued. */
@@ -50,17 +58,36 @@ export async function listHeldAccounts(
   return snapshot.docs.map((document) => document.data());
 }
 
-/** Creates the account or replaces its grant, and adds `userId` to its holders. */
+export async function listAccountsRevokedBefore(
+  firestore: Firestore,
+  timeMs: number,
+  limit: number,
+): Promise<AccountDocument[]> {
+  const query = getAccountsCollection(firestore).where('revokedAtMs', '<=', timeMs).limit(limit);
+  return (await query.get()).docs.map((document) => document.data());
+}
+
+/** A user who signed in again after `removedHolders` was read is kept. */
+function omitHolders(holders: Holders, removedHolders: Holders): Holders {
+  return Object.fromEntries(
+    Object.entries(holders).filter(
+      ([userId, { connectedAtMs }]) => removedHolders[userId]?.connectedAtMs !== connectedAtMs,
+    ),
+  );
+}
+
+/** Creates the account or replaces its grant, and changes its holders in the same transaction. */
 export function saveAccountGrant(
   firestore: Firestore,
   grant: Pick<AccountDocument, 'sellerId' | 'region' | 'marketplaceIds' | 'encryptedRefreshToken'>,
   userId: string,
   holder: Holder,
+  removedHolders: Holders = {},
 ): Promise<AccountDocument> {
   const reference = getAccountReference(firestore, grant.sellerId);
   return firestore.runTransaction(async (transaction) => {
     const existing = (await transaction.get(reference)).data();
-    const holders = { ...existing?.holders, [userId]: holder };
+    const holders = { ...omitHolders(existing?.holders ?? {}, removedHolders), [userId]: holder };
     const account = {
       pollDueAtMs: null,
       ...existing,
@@ -71,6 +98,37 @@ export function saveAccountGrant(
     };
     transaction.set(reference, account);
     return account;
+  });
+}
+
+/** Deletes the account's document, and with it the token, when no holder remains. */
+export function removeAccountHolders(
+  firestore: Firestore,
+  sellerId: string,
+  removedHolders: Holders,
+): Promise<void> {
+  const reference = getAccountReference(firestore, sellerId);
+  return firestore.runTransaction(async (transaction) => {
+    const account = (await transaction.get(reference)).data();
+    if (!account) return;
+    const holders = omitHolders(account.holders, removedHolders);
+    const holderIds = Object.keys(holders);
+    if (holderIds.length > 0) transaction.update(reference, { holders, holderIds });
+    else transaction.delete(reference);
+  });
+}
+
+/** Does nothing if the account was deleted. */
+export function addAccountMarketplaces(
+  firestore: Firestore,
+  sellerId: string,
+  marketplaceIds: MarketplaceId[],
+): Promise<void> {
+  const reference = getAccountReference(firestore, sellerId);
+  return firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).exists) {
+      transaction.update(reference, { marketplaceIds: FieldValue.arrayUnion(...marketplaceIds) });
+    }
   });
 }
 

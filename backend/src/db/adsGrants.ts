@@ -11,9 +11,11 @@ export type AdsGrantDocument = {
   profiles: AdsProfile[];
 };
 
+export const ADS_GRANTS_COLLECTION = 'adsGrants';
+
 function getGrantsCollection(firestore: Firestore, sellerId: string) {
   return getAccountReference(firestore, sellerId).collection(
-    'adsGrants',
+    ADS_GRANTS_COLLECTION,
   ) as CollectionReference<AdsGrantDocument>;
 }
 
@@ -34,12 +36,26 @@ export async function listAdsGrants(
   );
 }
 
-export async function saveAdsGrant(
+/** Returns false, and stores nothing, if the grant's user no longer holds the account. */
+export function saveAdsGrant(
   firestore: Firestore,
   sellerId: string,
   grant: AdsGrantDocument,
+): Promise<boolean> {
+  return firestore.runTransaction(async (transaction) => {
+    const account = (await transaction.get(getAccountReference(firestore, sellerId))).data();
+    if (!account?.holderIds.includes(grant.userId)) return false;
+    transaction.set(getGrantsCollection(firestore, sellerId).doc(grant.userId), grant);
+    return true;
+  });
+}
+
+export async function deleteAdsGrant(
+  firestore: Firestore,
+  sellerId: string,
+  userId: string,
 ): Promise<void> {
-  await getGrantsCollection(firestore, sellerId).doc(grant.userId).set(grant);
+  await getGrantsCollection(firestore, sellerId).doc(userId).delete();
 }
 
 /** Does nothing if the grant was deleted or replaced after it was read. */

@@ -1,4 +1,4 @@
-import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentSnapshot, type Query } from 'firebase-admin/firestore';
 
 /** `expiresAt` is a Timestamp because Firestore's TTL policies require that type. */
 export type Expiring<Fields> = Fields & { expiresAt: Timestamp };
@@ -14,4 +14,13 @@ export function readUnexpired<Fields extends { expiresAt: Timestamp }>(
 ): Fields | null {
   const fields = snapshot.data();
   return fields && fields.expiresAt.toMillis() > nowMs ? fields : null;
+}
+
+export async function deleteExpiredDocuments(
+  collection: Query,
+  nowMs: number,
+  limit: number,
+): Promise<void> {
+  const query = collection.where('expiresAt', '<=', Timestamp.fromMillis(nowMs)).limit(limit);
+  await Promise.all((await query.get()).docs.map(({ ref }) => ref.delete()));
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MARKETPLACES, type Marketplace } from '../../../../core/marketplaces';
+import { MARKETPLACES, type Marketplace, type MarketplaceId } from '../../../../core/marketplaces';
 import { parseResponse } from '../http';
 import { callSellerApi, type SellerConnection } from './sellerApi';
 
@@ -32,4 +32,14 @@ export async function fetchParticipations(
       ? { marketplace, storeName: entry.storeName ?? null }
       : [];
   });
+}
+
+/** The participation in `preferredId`, or else the first one. */
+export function findHomeParticipation(
+  participations: Participation[],
+  preferredId: MarketplaceId,
+): Participation | undefined {
+  return (
+    participations.find(({ marketplace }) => marketplace.id === preferredId) ?? participations[0]
+  );
 }

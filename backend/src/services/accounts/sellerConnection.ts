@@ -4,14 +4,22 @@ import type { BackendContext } from '../../context';
 import { decryptText, encryptText } from '../../crypto/keyring';
 import { markAccountRevoked, type AccountDocument } from '../../db/accounts';
 
-const getTokenBinding = (sellerId: string) => `seller-token:${sellerId}`;
+export const getSellerTokenBinding = (sellerId: string) => `seller-token:${sellerId}`;
 
 export function encryptSellerToken(
   context: BackendContext,
   sellerId: string,
   refreshToken: string,
 ): string {
-  return encryptText(context.keyring, refreshToken, getTokenBinding(sellerId));
+  return encryptText(context.keyring, refreshToken, getSellerTokenBinding(sellerId));
+}
+
+/** Null if the stored token fails authentication. */
+export function decryptSellerToken(
+  context: BackendContext,
+  { sellerId, encryptedRefreshToken }: AccountDocument,
+): string | null {
+  return decryptText(context.keyring, encryptedRefreshToken, getSellerTokenBinding(sellerId));
 }
 
 /** Any call on the connection that meets a revoked grant marks the account as revoked. */
@@ -19,8 +27,7 @@ export function openSellerConnection(
   context: BackendContext,
   account: AccountDocument,
 ): SellerConnection {
-  const binding = getTokenBinding(account.sellerId);
-  const refreshToken = decryptText(context.keyring, account.encryptedRefreshToken, binding);
+  const refreshToken = decryptSellerToken(context, account);
   if (refreshToken === null) {
     throw new OperationError('internal', 'encryptedRefreshToken failed authentication');
   }

@@ -1,6 +1,6 @@
-import { OperationError } from '../../../../core/errors';
+import { OperationError, getErrorCode } from '../../../../core/errors';
 import { createAdsGrant, type AdsConnection } from '../../amazon/ads/adsApi';
-import type { AdsProfile } from '../../amazon/ads/profiles';
+import { fetchSellerProfiles, type AdsProfile } from '../../amazon/ads/profiles';
 import type { BackendContext } from '../../context';
 import { decryptText, encryptText } from '../../crypto/keyring';
 import type { AccountDocument } from '../../db/accounts';
@@ -67,4 +67,34 @@ export async function listAdsAccesses(
   return adsGrants
     .filter(({ userId, revokedAtMs }) => revokedAtMs === null && account.holderIds.includes(userId))
     .map((adsGrant) => openAdsAccess(context, account, adsGrant));
+}
+
+/** The consent as its phone stores it. */
+export function describeAdsConnection({ consentedAtMs, profiles }: AdsGrantDocument) {
+  return { consentedAtMs, marketplaceIds: profiles.map(({ marketplaceId }) => marketplaceId) };
+}
+
+/**
+ * Reads the caller's profiles again, and returns null without an active consent. A profile that
+ * Amazon no longer lists is kept, because a marketplace without one counts as zero spend.
+ */
+export async function refreshAdsProfiles(
+  context: BackendContext,
+  { account, userId }: AccountCaller,
+): Promise<AdsGrantDocument | null> {
+  const adsGrant = await readAdsGrant(context.firestore, account.sellerId, userId);
+  if (adsGrant?.revokedAtMs !== null) return null;
+  try {
+    const { connection } = openAdsAccess(context, account, adsGrant);
+    const listedProfiles = await fetchSellerProfiles(connection, account.sellerId);
+    const profilesByMarketplace = new Map(
+      [...adsGrant.profiles, ...listedProfiles].map((profile) => [profile.marketplaceId, profile]),
+    );
+    const profiles = [...profilesByMarketplace.values()];
+    await updateAdsGrant(context.firestore, account.sellerId, adsGrant, { profiles });
+    return { ...adsGrant, profiles };
+  } catch (error) {
+    if (getErrorCode(error) === 'ads_revoked') return null;
+    throw error;
+  }
 }

@@ -1,11 +1,12 @@
 import type { RequestOf, ResponseOf } from '../../../../core/contracts/operations';
+import { OperationError } from '../../../../core/errors';
 import { createAdsGrant } from '../../amazon/ads/adsApi';
 import { fetchSellerProfiles } from '../../amazon/ads/profiles';
 import type { BackendContext } from '../../context';
 import { saveAdsGrant } from '../../db/adsGrants';
 import type { AccountCaller } from '../accounts/accountAccess';
 import { consumeAuthorizationCode } from '../signIn/authorizationCodes';
-import { encryptAdsToken } from './adsAccess';
+import { describeAdsConnection, encryptAdsToken } from './adsAccess';
 
 /** Stores nothing when the login has no profile of this seller. */
 export async function redeemAdsCode(
@@ -21,18 +22,15 @@ export async function redeemAdsCode(
   );
   if (profiles.length === 0) return { connection: null };
 
-  const consentedAtMs = context.getNowMs();
-  await saveAdsGrant(context.firestore, sellerId, {
+  const adsGrant = {
     userId: caller.userId,
     encryptedRefreshToken: encryptAdsToken(context, caller, refreshToken),
-    consentedAtMs,
+    consentedAtMs: context.getNowMs(),
     revokedAtMs: null,
     profiles,
-  });
-  return {
-    connection: {
-      consentedAtMs,
-      marketplaceIds: profiles.map(({ marketplaceId }) => marketplaceId),
-    },
   };
+  if (!(await saveAdsGrant(context.firestore, sellerId, adsGrant))) {
+    throw new OperationError('auth_revoked', 'caller stopped being a holder during the call');
+  }
+  return { connection: describeAdsConnection(adsGrant) };
 }

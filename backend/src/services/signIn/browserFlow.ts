@@ -1,33 +1,21 @@
-import type { SignInError } from '../../../../core/contracts/session';
-import { OperationError, getErrorCode, type ErrorCode } from '../../../../core/errors';
+import { SIGN_IN_LIFETIME_MS } from '../../../../core/contracts/session';
+import { OperationError } from '../../../../core/errors';
 import { getMarketplace } from '../../../../core/marketplaces';
-import { MINUTE_MS } from '../../../../core/time';
 import { buildAdsConsentUrl } from '../../amazon/ads/consent';
 import {
   buildConfirmationUrl,
   buildSellerConsentUrl,
   isAllowedCallbackUri,
 } from '../../amazon/seller/consent';
-import { exchangeAmazonCode } from '../../amazon/tokens';
 import type { BackendContext } from '../../context';
 import { createRandomSecret } from '../../crypto/secrets';
 import { pendingSignIns, type PendingSignIn } from '../../db/signIns';
-import { logFailure } from '../../logFailure';
-import { issueAuthorizationCode } from './authorizationCodes';
-import { verifySeller } from './verifySeller';
-
-export const SIGN_IN_LIFETIME_MS = 15 * MINUTE_MS;
-
-const SIGN_IN_ERRORS_BY_CODE: Partial<Record<ErrorCode, SignInError>> = {
-  code_invalid: 'expired',
-  throttled: 'amazon_unavailable',
-  amazon_unavailable: 'amazon_unavailable',
-  unexpected_response: 'amazon_unavailable',
-};
-
-type AmazonCallback = { state: string; amazonCode?: string; claimedSellerId?: string };
-
-const getRedirectUri = (context: BackendContext) => `${context.oauthUrl}/callback`;
+import {
+  completeConsent,
+  getRedirectUri,
+  type AmazonCallback,
+  type ConsentResult,
+} from './completeConsent';
 
 export async function startSignIn(
   context: BackendContext,
@@ -37,12 +25,9 @@ export async function startSignIn(
     throw new OperationError('invalid_request', 'redirect_uri is not in allowedReturnUrls');
   }
   const state = createRandomSecret();
-  await pendingSignIns.create(
-    context.firestore,
-    state,
-    signIn,
-    context.getNowMs() + SIGN_IN_LIFETIME_MS,
-  );
+  const expiresAtMs = context.getNowMs() + SIGN_IN_LIFETIME_MS;
+  await pendingSignIns.create(context.firestore, state, signIn, expiresAtMs);
+
   const { countryCode, region } = getMarketplace(signIn.marketplaceId);
   const consentRequest = { state, redirectUri: getRedirectUri(context) };
   const consentUrl =
@@ -52,71 +37,39 @@ export async function startSignIn(
   return { state, consentUrl };
 }
 
-/** Answers Amazon's Login URI hop with the URL that continues the sign-in. */
-export function continueSignIn(
+/**
+ * Answers Amazon's Login URI hop with the URL that continues the sign-in. Returns null for a visit
+ * that began on Amazon's side, where no app is waiting for the result.
+ */
+export async function continueSignIn(
   context: BackendContext,
   hop: { callbackUri: string; amazonState: string },
-  state: string,
-): string {
+  state: string | undefined,
+): Promise<string | null> {
   if (!isAllowedCallbackUri(context.amazon, hop.callbackUri)) {
     throw new OperationError('invalid_request', 'amazon_callback_uri is not an allowed URL');
   }
+  if (!state) return null;
+  const signIn = await pendingSignIns.peek(context.firestore, state);
+  if (signIn?.grantKind !== 'seller') return null;
   return buildConfirmationUrl(context.amazon, hop, { state, redirectUri: getRedirectUri(context) });
-}
-
-async function completeConsent(
-  context: BackendContext,
-  signIn: PendingSignIn,
-  { amazonCode, claimedSellerId }: AmazonCallback,
-): Promise<{ code: string } | { error: SignInError }> {
-  if (!amazonCode) return { error: 'access_denied' };
-  try {
-    if (signIn.grantKind === 'ads') {
-      const refreshToken = await exchangeAmazonCode(
-        context,
-        context.amazon.adsClient,
-        amazonCode,
-        getRedirectUri(context),
-      );
-      return {
-        code: await issueAuthorizationCode(context, 'ads', { refreshToken }, signIn.codeChallenge),
-      };
-    }
-    if (!claimedSellerId) return { error: 'seller_unverified' };
-    const { sellerClient } = context.amazon;
-    const refreshToken = await exchangeAmazonCode(
-      context,
-      sellerClient,
-      amazonCode,
-      getRedirectUri(context),
-    );
-    const chosenMarketplace = getMarketplace(signIn.marketplaceId);
-    const result = await verifySeller(context, {
-      refreshToken,
-      claimedSellerId,
-      chosenMarketplace,
-    });
-    if ('error' in result) return result;
-    return {
-      code: await issueAuthorizationCode(context, 'seller', result.seller, signIn.codeChallenge),
-    };
-  } catch (error) {
-    logFailure('completeConsent', error);
-    return { error: SIGN_IN_ERRORS_BY_CODE[getErrorCode(error)] ?? 'server_error' };
-  }
 }
 
 /** Handles Amazon's redirect and returns the URL that hands the result to the app. */
 export async function finishSignIn(
   context: BackendContext,
+  state: string,
   callback: AmazonCallback,
 ): Promise<string> {
-  const signIn = await pendingSignIns.consume(
+  const signIn = await pendingSignIns.peek(context.firestore, state);
+  if (!signIn) throw new OperationError('code_invalid', 'state is unknown, used or expired');
+  const unexpiredSignIn = await pendingSignIns.consume(
     context.firestore,
-    callback.state,
+    state,
     context.getNowMs(),
   );
-  if (!signIn) throw new OperationError('code_invalid', 'state is unknown, used or expired');
-  const result = await completeConsent(context, signIn, callback);
+  const result: ConsentResult = unexpiredSignIn
+    ? await completeConsent(context, unexpiredSignIn, callback)
+    : { error: 'expired' };
   return `${signIn.returnUrl}?${new URLSearchParams({ ...result, state: signIn.appState })}`;
 }

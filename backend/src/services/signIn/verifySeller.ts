@@ -1,3 +1,4 @@
+import { sellerIdSchema } from '../../../../core/contracts/primitives';
 import type { SignInError } from '../../../../core/contracts/session';
 import {
   REGIONS,
@@ -5,7 +6,11 @@ import {
   type MarketplaceId,
   type Region,
 } from '../../../../core/marketplaces';
-import { fetchParticipations, type Participation } from '../../amazon/seller/participations';
+import {
+  fetchParticipations,
+  findHomeParticipation,
+  type Participation,
+} from '../../amazon/seller/participations';
 import { createSellerGrant, type SellerConnection } from '../../amazon/seller/sellerApi';
 import { fetchTokenOwnerId } from '../../amazon/seller/sellerIdentity';
 import type { BackendContext } from '../../context';
@@ -28,7 +33,8 @@ type SellerClaim = {
 async function findTokenOwnerId(connection: SellerConnection, participations: Participation[]) {
   for (const { marketplace } of participations) {
     const ownerId = await fetchTokenOwnerId(connection, marketplace);
-    if (ownerId) return ownerId;
+    // The id becomes a document id and a storage key.
+    if (ownerId) return sellerIdSchema.safeParse(ownerId).data ?? null;
   }
   return null;
 }
@@ -48,9 +54,7 @@ export async function verifySeller(
     if (!participations) continue;
     hasAnyRegionAnswered = true;
 
-    const home =
-      participations.find(({ marketplace }) => marketplace.id === chosenMarketplace.id) ??
-      participations[0];
+    const home = findHomeParticipation(participations, chosenMarketplace.id);
     if (!home) continue;
 
     const sellerId = await findTokenOwnerId(connection, participations);
