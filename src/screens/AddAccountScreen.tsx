@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import DetailLayout from '../components/DetailLayout';
 import ScrollPage from '../components/ScrollPage';
-import ThemedText from '../components/ThemedText';
+import SurfaceCard from '../components/SurfaceCard';
+import IconParagraph from './signIn/IconParagraph';
 import SellerSignInForm from './signIn/SellerSignInForm';
 
 export default function AddAccountScreen() {
@@ -9,7 +10,13 @@ export default function AddAccountScreen() {
   return (
     <DetailLayout title={t('signIn.addAccount')}>
       <ScrollPage>
-        <ThemedText color="textMuted">{t('signIn.addAccountIntroduction')}</ThemedText>
+        <SurfaceCard>
+          <IconParagraph
+            icon="earth"
+            title={t('signIn.addAccountTitle')}
+            detail={t('signIn.addAccountDetail')}
+          />
+        </SurfaceCard>
         <SellerSignInForm />
       </ScrollPage>
     </DetailLayout>

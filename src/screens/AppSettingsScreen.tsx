@@ -4,15 +4,22 @@ import DetailLayout from '../components/DetailLayout';
 import ScrollPage from '../components/ScrollPage';
 import SectionHeading from '../components/SectionHeading';
 import type { ScreenProps } from '../navigation';
+import { useAccountsStore } from '../stores/accountsStore';
+import AboutSection from './settings/AboutSection';
+import AccountCard from './settings/AccountCard';
 import PrivacySection from './settings/PrivacySection';
 import SubscriptionSection from './settings/SubscriptionSection';
 
 export default function AppSettingsScreen({ navigation }: ScreenProps<'AppSettings'>) {
   const { t } = useTranslation();
+  const accounts = useAccountsStore((state) => state.accounts);
   return (
     <DetailLayout title={t('settings.title')}>
       <ScrollPage>
         <SectionHeading title={t('settings.accounts')} />
+        {accounts.map((account) => (
+          <AccountCard key={account.sellerId} account={account} />
+        ))}
         <ActionButton
           appearance="outlined"
           icon="plus"
@@ -22,6 +29,7 @@ export default function AppSettingsScreen({ navigation }: ScreenProps<'AppSettin
         />
         <PrivacySection />
         <SubscriptionSection />
+        <AboutSection />
       </ScrollPage>
     </DetailLayout>
   );

@@ -1,38 +1,63 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../components/ActionButton';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import DetailLayout from '../components/DetailLayout';
+import LinkCard from '../components/LinkCard';
 import ScrollPage from '../components/ScrollPage';
-import StateMessage from '../components/StateMessage';
+import SurfaceCard from '../components/SurfaceCard';
+import ThemedText from '../components/ThemedText';
 import type { ScreenProps } from '../navigation';
-import { connectAds } from '../services/session/connectAds';
-import { findAccount } from '../stores/accountsStore';
-import { selectShellTab } from '../stores/shellTabStore';
+import { openDashboard } from '../services/session/sessionNavigation';
+import { useAccountsStore } from '../stores/accountsStore';
+import { useSignInStore } from '../stores/signInStore';
+import AdsConsentOffer from './signIn/AdsConsentOffer';
+import ConnectedAccountSummary from './signIn/ConnectedAccountSummary';
+import MarketplaceChips from './signIn/MarketplaceChips';
+import PrivateRetry from './signIn/PrivateRetry';
 
 export default function ConnectAdsScreen({ navigation, route }: ScreenProps<'ConnectAds'>) {
   const { t } = useTranslation();
-  const account = findAccount(route.params.sellerId);
+  const { sellerId, wasAlreadyConnected = false } = route.params;
+  const account = useAccountsStore(({ accounts }) =>
+    accounts.find((candidate) => candidate.sellerId === sellerId),
+  );
+  // A seller sign-in makes this the first route. From anywhere else it is pushed.
+  const followsSignIn = useNavigationState(({ routes }) => routes[0]?.key === route.key);
+  const [sellerSignIn] = useState(() => useSignInStore.getState().request);
+  if (!account) return null;
 
-  function openDashboard(): void {
-    selectShellTab('dashboard');
-    navigation.reset({ routes: [{ name: 'Shell' }] });
-  }
-
-  async function handleConnect(): Promise<void> {
-    if (account && (await connectAds(account)).error === null) openDashboard();
+  if (!followsSignIn) {
+    return (
+      <DetailLayout title={t('signIn.ads.title')}>
+        <ScrollPage>
+          <SurfaceCard>
+            <ThemedText variant="heading">{account.storeName}</ThemedText>
+            <MarketplaceChips account={account} />
+          </SurfaceCard>
+          <AdsConsentOffer sellerId={sellerId} onSkip={navigation.goBack} />
+        </ScrollPage>
+      </DetailLayout>
+    );
   }
 
   return (
-    <ScrollPage>
-      <StateMessage
-        icon="check-circle"
-        title={t('signIn.connected', { storeName: account?.storeName })}
-      />
-      <ActionButton label={t('signIn.connectAds')} onPress={handleConnect} testID="connect-ads" />
-      <ActionButton
-        appearance="plain"
-        label={t('signIn.skip')}
-        onPress={openDashboard}
-        testID="skip-ads"
-      />
-    </ScrollPage>
+    <SafeAreaView edges={['top']} style={styles.screen}>
+      <ScrollPage>
+        <ConnectedAccountSummary account={account} wasAlreadyConnected={wasAlreadyConnected} />
+        {wasAlreadyConnected && sellerSignIn && <PrivateRetry request={sellerSignIn} />}
+        <AdsConsentOffer sellerId={sellerId} onSkip={openDashboard} />
+        <LinkCard
+          icon="earth-plus"
+          title={t('signIn.otherRegionsTitle')}
+          subtitle={t('signIn.otherRegionsDetail')}
+          onPress={() => navigation.navigate('AddAccount')}
+          testID="add-region"
+        />
+      </ScrollPage>
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,20 +1,26 @@
 import { z } from 'zod';
 import { listChannels, type Channel } from '../../core/channels';
-import { sellerAccountSchema, type SellerAccount } from '../../core/contracts/session';
+import { sellerAccountSchema } from '../../core/contracts/session';
 import { getNowMs } from '../services/deviceServices';
 import { createPersistedStore } from './createPersistedStore';
 
+const storedAccountSchema = sellerAccountSchema.extend({
+  /** When Amazon last listed the account's marketplaces. Missing for a recovered account. */
+  refreshedAtMs: z.number().optional(),
+});
+export type StoredAccount = z.infer<typeof storedAccountSchema>;
+
 export const useAccountsStore = createPersistedStore(
   'accounts',
-  z.object({ accounts: z.array(sellerAccountSchema), revokedSellerIds: z.array(z.string()) }),
+  z.object({ accounts: z.array(storedAccountSchema), revokedSellerIds: z.array(z.string()) }),
   { accounts: [], revokedSellerIds: [] },
 );
 
-export function getAccounts(): SellerAccount[] {
+export function getAccounts(): StoredAccount[] {
   return useAccountsStore.getState().accounts;
 }
 
-export function findAccount(sellerId: string): SellerAccount | undefined {
+export function findAccount(sellerId: string): StoredAccount | undefined {
   return getAccounts().find((account) => account.sellerId === sellerId);
 }
 
@@ -22,9 +28,17 @@ export function getChannels(): Channel[] {
   return listChannels(getAccounts(), getNowMs());
 }
 
+export function isAccountRevoked(sellerId: string): boolean {
+  return useAccountsStore.getState().revokedSellerIds.includes(sellerId);
+}
+
+export function useIsAccountRevoked(sellerId: string): boolean {
+  return useAccountsStore((state) => state.revokedSellerIds.includes(sellerId));
+}
+
 export function setAccountRevoked(sellerId: string, isRevoked: boolean): void {
   const { revokedSellerIds } = useAccountsStore.getState();
-  if (!findAccount(sellerId) || revokedSellerIds.includes(sellerId) === isRevoked) return;
+  if (!findAccount(sellerId) || isAccountRevoked(sellerId) === isRevoked) return;
   useAccountsStore.setState({
     revokedSellerIds: isRevoked
       ? [...revokedSellerIds, sellerId]
@@ -33,7 +47,7 @@ export function setAccountRevoked(sellerId: string, isRevoked: boolean): void {
 }
 
 /** Applies newer fields to the accounts that are already stored, and adds none. */
-export function updateAccounts(updates: (Partial<SellerAccount> & { sellerId: string })[]): void {
+export function updateAccounts(updates: (Partial<StoredAccount> & { sellerId: string })[]): void {
   const accounts = getAccounts().map((account) => ({
     ...account,
     ...updates.find(({ sellerId }) => sellerId === account.sellerId),
@@ -41,8 +55,16 @@ export function updateAccounts(updates: (Partial<SellerAccount> & { sellerId: st
   useAccountsStore.setState({ accounts });
 }
 
-export function saveAccount(account: SellerAccount): void {
+export function saveAccount(account: StoredAccount): void {
   if (findAccount(account.sellerId)) updateAccounts([account]);
   else useAccountsStore.setState({ accounts: [...getAccounts(), account] });
   setAccountRevoked(account.sellerId, false);
+}
+
+export function removeAccount(sellerId: string): void {
+  if (!findAccount(sellerId)) return;
+  useAccountsStore.setState(({ accounts, revokedSellerIds }) => ({
+    accounts: accounts.filter((account) => account.sellerId !== sellerId),
+    revokedSellerIds: revokedSellerIds.filter((id) => id !== sellerId),
+  }));
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { adsConnectionSchema } from '../../core/contracts/ads';
+import { adsConnectionSchema } from '../../core/contracts/session';
 import { createPersistedStore } from './createPersistedStore';
 
 const storedConnectionSchema = adsConnectionSchema.extend({ isRevoked: z.boolean() });

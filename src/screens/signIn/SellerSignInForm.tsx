@@ -1,52 +1,60 @@
-import { useMutation } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   findMarketplaceByCountry,
   getMarketplace,
   type Marketplace,
 } from '../../../core/marketplaces';
-import ActionButton from '../../components/ActionButton';
-import InlineBanner from '../../components/InlineBanner';
-import { describeError } from '../../i18n/names';
-import { useStackNavigation } from '../../navigation';
-import { connectSeller } from '../../services/session/connectSeller';
+import Glyph from '../../components/Glyph';
+import ThemedText from '../../components/ThemedText';
+import { getChannels } from '../../stores/accountsStore';
+import { gaps } from '../../theme';
 import CountryPicker from './CountryPicker';
+import SignInButton from './SignInButton';
+import SignInNotice from './SignInNotice';
 
 const US_MARKETPLACE_ID = 'ATVPDKIKX0DER';
+const FALLBACK_COUNTRIES = ['US', 'GB', 'JP', 'AU'];
 
-function getPhoneMarketplace(): Marketplace {
-  return (
-    findMarketplaceByCountry(getLocales()[0].regionCode ?? '') ?? getMarketplace(US_MARKETPLACE_ID)
-  );
+/** The phone's own country, or else a large marketplace that is not connected yet. */
+function suggestMarketplace(): Marketplace {
+  const connectedMarketplaces = getChannels().map(({ marketplace }) => marketplace);
+  const suggestion = [getLocales()[0].regionCode ?? '', ...FALLBACK_COUNTRIES]
+    .map(findMarketplaceByCountry)
+    .find((marketplace) => marketplace && !connectedMarketplaces.includes(marketplace));
+  return suggestion ?? getMarketplace(US_MARKETPLACE_ID);
 }
 
 export default function SellerSignInForm() {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const [marketplace, setMarketplace] = useState(getPhoneMarketplace);
-  const signIn = useMutation({
-    mutationFn: connectSeller,
-    onSuccess: (result) => {
-      if ('sellerId' in result)
-        navigation.reset({ routes: [{ name: 'ConnectAds', params: result }] });
-    },
-  });
-  const refusal =
-    signIn.data && 'error' in signIn.data ? t(`signIn.errors.${signIn.data.error}`) : null;
-  const errorMessage = signIn.error ? describeError(signIn.error) : refusal;
-
+  const [marketplace, setMarketplace] = useState(suggestMarketplace);
   return (
     <>
-      {errorMessage && <InlineBanner tone="error" message={errorMessage} testID="sign-in-error" />}
+      <SignInNotice />
       <CountryPicker selected={marketplace} onSelect={setMarketplace} />
-      <ActionButton
+      <SignInButton
+        request={{ kind: 'newAccount', marketplaceId: marketplace.id }}
         label={t('signIn.connectSeller')}
-        isBusy={signIn.isPending}
-        onPress={() => signIn.mutate(marketplace.id)}
         testID="connect-seller"
       />
+      <View style={styles.promise}>
+        <Glyph name="shield-lock-outline" color="accent" />
+        <ThemedText variant="label" style={styles.promiseText}>
+          {t('signIn.passwordPromise')}
+        </ThemedText>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  promise: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: gaps.medium,
+  },
+  promiseText: { flexShrink: 1 },
+});
