@@ -5,6 +5,7 @@ import ScrollPage from '../components/ScrollPage';
 import ToneTag from '../components/ToneTag';
 import { useIsPro } from '../hooks/useIsPro';
 import { useStackNavigation } from '../navigation';
+import { useLeaderboardStore } from '../stores/leaderboardStore';
 import { useServerFeaturesStore } from '../stores/serverFeaturesStore';
 
 type MenuItemName = 'products' | 'campaigns' | 'alerts' | 'leaderboard' | 'settings';
@@ -14,6 +15,8 @@ export default function FeatureMenuScreen() {
   const { navigate } = useStackNavigation();
   const isPro = useIsPro();
   const isLeaderboardEnabled = useServerFeaturesStore((state) => state.isLeaderboardEnabled);
+  // A member can still leave after the leaderboard is switched off.
+  const isLeaderboardMember = useLeaderboardStore((state) => state.isOptedIn);
 
   const getItemProps = (name: MenuItemName, icon: GlyphName) => ({
     icon,
@@ -39,7 +42,7 @@ export default function FeatureMenuScreen() {
         {...getItemProps('alerts', 'bell-ring-outline')}
         onPress={() => navigate('AlertSettings')}
       />
-      {isLeaderboardEnabled && (
+      {(isLeaderboardEnabled || isLeaderboardMember) && (
         <LinkCard
           {...getItemProps('leaderboard', 'podium')}
           onPress={() => navigate('Leaderboard')}

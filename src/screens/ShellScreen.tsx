@@ -6,6 +6,7 @@ import { useAdsSync } from '../hooks/useAdsSync';
 import { useAlertsSync } from '../hooks/useAlertsSync';
 import { useEntitlementSync } from '../hooks/useEntitlementSync';
 import { useHealthSync } from '../hooks/useHealthSync';
+import { useLeaderboardSync } from '../hooks/useLeaderboardSync';
 import { useSalesSync } from '../hooks/useSalesSync';
 import { SHELL_TABS, selectShellTab, useShellTabStore } from '../stores/shellTabStore';
 import { defineStyles } from '../theme';
@@ -26,6 +27,7 @@ export default function ShellScreen() {
   useEntitlementSync();
   useAlertsSync();
   useHealthSync();
+  useLeaderboardSync();
 
   const tabs = SHELL_TABS.map((value) => ({
     value,
