@@ -1,6 +1,6 @@
 import type { PushMessage } from '../../core/contracts/alerts';
 
-/** The server's side of a push vendor. test/contracts/pushSender.ts checks an adapter. */
+/** The server's side of a push vendor. test/contracts/pushSenderContract.ts checks an adapter. */
 export type PushSender = {
   /**
    * Resolves with `accepted` once the vendor has the message, or with `refused` if it never will,

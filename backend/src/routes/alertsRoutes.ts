@@ -1,4 +1,7 @@
 import type { alertsOperations } from '../../../core/contracts/alerts';
-import type { Routes } from './defineRoute';
+import { registerForAlerts } from '../services/alerts/registerForAlerts';
+import { defineUserRoute, type Routes } from './defineRoute';
 
-export const alertsRoutes: Routes<typeof alertsOperations> = {};
+export const alertsRoutes: Routes<typeof alertsOperations> = {
+  registerForAlerts: defineUserRoute(registerForAlerts),
+};

@@ -9,12 +9,25 @@ import {
 } from '../../db/pollSchedule';
 import { logFailure } from '../../logFailure';
 import { pollAdsReports } from '../ads/pollAdsReports';
+import { pollOutbox } from '../alerts/deliverPushes';
+import { notifyRevocation } from '../alerts/notifyRevocation';
+import { pollHealth } from '../alerts/pollHealth';
+import { pollOrders } from '../alerts/pollOrders';
+import { pollSpend } from '../alerts/pollSpend';
 import { pollSellerReports } from '../reports/pollSellerReports';
 import type { PollTask } from './pollTask';
 
 export const POLL_TIMEOUT_SECONDS = 120;
 
-const POLL_TASKS: Record<string, PollTask> = { pollAdsReports, pollSellerReports };
+const ACTIVE_ACCOUNT_TASKS = {
+  pollOrders,
+  pollSpend,
+  pollHealth,
+  pollOutbox,
+  pollAdsReports,
+  pollSellerReports,
+};
+const REVOKED_ACCOUNT_TASKS = { notifyRevocation, pollOutbox };
 
 /** Tasks run concurrently, and one that fails is retried at the next tick. */
 async function runDueTasks(
@@ -23,7 +36,7 @@ async function runDueTasks(
   tickMs: number,
 ): Promise<TaskDueTimes> {
   const nowMs = context.getNowMs();
-  const tasks = account.revokedAtMs === null ? POLL_TASKS : {};
+  const tasks = account.revokedAtMs === null ? ACTIVE_ACCOUNT_TASKS : REVOKED_ACCOUNT_TASKS;
 
   async function runTaskIfDue(name: string, runTask: PollTask): Promise<number | null> {
     const { [name]: dueAtMs = tickMs } = taskDueTimes;
