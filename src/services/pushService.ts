@@ -8,7 +8,7 @@ export type ReceivedPush = PushMessage & {
   wasTapped: boolean;
 };
 
-/** The phone's side of a push vendor. test/contracts/pushService.ts checks an adapter. */
+/** The phone's side of a push vendor. test/contracts/pushServiceContract.ts checks an adapter. */
 export type PushService = {
   /** Prompts on first use only. Later calls return the system's current setting. */
   requestPermission(): Promise<PushPermission>;

@@ -1,4 +1,36 @@
 import { z } from 'zod';
+import {
+  DEFAULT_ALERT_SETTINGS,
+  alertSettingsSchema,
+  pruneAlertSettings,
+} from '../../core/alertSettings';
+import { useAccountsStore } from './accountsStore';
 import { createPersistedStore } from './createPersistedStore';
 
-export const useAlertSettingsStore = createPersistedStore('alertSettings', z.object({}), {});
+export const useAlertSettingsStore = createPersistedStore(
+  'alertSettings',
+  z.object({
+    settings: alertSettingsSchema,
+    /** True from the first attempt to save, after which the server may hold settings. */
+    hasUsedAlerts: z.boolean(),
+    /** Identifies what the server last confirmed. Null while that is uncertain. */
+    confirmedFingerprint: z.string().nullable(),
+    isOfferDismissed: z.boolean(),
+  }),
+  {
+    settings: DEFAULT_ALERT_SETTINGS,
+    hasUsedAlerts: false,
+    confirmedFingerprint: null,
+    isOfferDismissed: false,
+  },
+);
+
+useAccountsStore.subscribe(({ accounts }, previous) => {
+  if (accounts.length >= previous.accounts.length) return;
+  const sellerIds = accounts.map(({ sellerId }) => sellerId);
+  useAlertSettingsStore.setState(({ settings }) =>
+    sellerIds.length === 0
+      ? useAlertSettingsStore.getInitialState()
+      : { settings: pruneAlertSettings(settings, sellerIds) },
+  );
+});

@@ -1,3 +1,87 @@
-export default function PushNotice() {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { PushMessage } from '../../../core/contracts/alerts';
+import { SECOND_MS } from '../../../core/time';
+import Glyph, { type GlyphName } from '../../components/Glyph';
+import GlyphButton from '../../components/GlyphButton';
+import Tappable from '../../components/Tappable';
+import ThemedText from '../../components/ThemedText';
+import { openPush } from '../../services/alerts/handlePush';
+import { dismissNotice, usePushStore } from '../../stores/pushStore';
+import { gaps, radii, usePalette, type Tone } from '../../theme';
+
+const SALE_NOTICE_DURATION_MS = 20 * SECOND_MS;
+
+const APPEARANCES: Record<PushMessage['kind'], { icon: GlyphName; tone: Tone }> = {
+  sale: { icon: 'bell-ring', tone: 'success' },
+  spend: { icon: 'cash-multiple', tone: 'warning' },
+  health: { icon: 'heart-pulse', tone: 'error' },
+  reconnect: { icon: 'link-variant-off', tone: 'error' },
+};
+
+function NoticeRow({ push }: { push: PushMessage }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { icon, tone } = APPEARANCES[push.kind];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${push.title}. ${push.body}`);
+    // The other kinds ask for action, so they stay until the seller opens or dismisses them.
+    if (push.kind !== 'sale') return undefined;
+    const timer = setTimeout(() => dismissNotice(push.id), SALE_NOTICE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [push]);
+
+  return (
+    <View
+      testID="push-notice"
+      style={[
+        styles.notice,
+        { backgroundColor: palette[`${tone}Fill`], borderColor: palette[tone] },
+      ]}
+    >
+      <Tappable onPress={() => void openPush(push)} testID="open-push" style={styles.content}>
+        <Glyph name={icon} color={tone} />
+        <View style={styles.texts}>
+          <ThemedText variant="strong">{push.title}</ThemedText>
+          <ThemedText variant="caption">{push.body}</ThemedText>
+        </View>
+      </Tappable>
+      <GlyphButton
+        icon="close"
+        color="textMuted"
+        label={t('common.dismiss')}
+        onPress={() => dismissNotice(push.id)}
+      />
+    </View>
+  );
 }
+
+/** The newest push that reached the open app. Dismissing it shows the one before. */
+export default function PushNotice() {
+  const push = usePushStore((state) => state.notices.at(-1));
+  const isFocused = useIsFocused();
+  return push && isFocused ? <NoticeRow push={push} /> : null;
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: gaps.small,
+    marginHorizontal: gaps.page,
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gaps.medium,
+    paddingVertical: gaps.small,
+    paddingLeft: gaps.large,
+  },
+  texts: { flex: 1, gap: 2 },
+});
