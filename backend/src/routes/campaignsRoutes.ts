@@ -1,4 +1,13 @@
 import type { campaignsOperations } from '../../../core/contracts/campaigns';
-import type { Routes } from './defineRoute';
+import { streamCampaignBids } from '../services/campaigns/streamCampaignBids';
+import { streamCampaigns } from '../services/campaigns/streamCampaigns';
+import { updateCampaignBids } from '../services/campaigns/updateCampaignBids';
+import { updateCampaignStates } from '../services/campaigns/updateCampaignStates';
+import { defineAccountRoute, type Routes } from './defineRoute';
 
-export const campaignsRoutes: Routes<typeof campaignsOperations> = {};
+export const campaignsRoutes: Routes<typeof campaignsOperations> = {
+  streamCampaigns: defineAccountRoute(streamCampaigns),
+  streamCampaignBids: defineAccountRoute(streamCampaignBids),
+  updateCampaignStates: defineAccountRoute(updateCampaignStates),
+  updateCampaignBids: defineAccountRoute(updateCampaignBids),
+};

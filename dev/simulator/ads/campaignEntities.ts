@@ -9,6 +9,12 @@ export const AD_PRODUCTS = ['SPONSORED_PRODUCTS', 'SPONSORED_BRANDS', 'SPONSORED
 export type AdGroup = Campaign['adGroups'][number];
 export type Target = NonNullable<AdGroup['targets']>[number];
 
+export const mapAdProducts = (products: number, brands: number, display: number) => ({
+  SPONSORED_PRODUCTS: products,
+  SPONSORED_BRANDS: brands,
+  SPONSORED_DISPLAY: display,
+});
+
 /** Checks the media types and the body as Amazon does, with its error shape. */
 export function parseApiRequest<Schema extends z.ZodType>(
   request: Request,

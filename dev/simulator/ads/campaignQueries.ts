@@ -5,6 +5,7 @@ import type { Simulator } from '../simulator';
 import { authorizeProfileRequest, createAdsApiError, listProfileCampaigns } from './authorization';
 import {
   AD_PRODUCTS,
+  mapAdProducts,
   parseApiRequest,
   serializeAdGroup,
   serializeCampaign,
@@ -20,12 +21,6 @@ type QueryDefinition = {
 };
 
 const DEFAULT_PAGE_SIZE = 100;
-
-const mapAdProducts = (products: number, brands: number, display: number) => ({
-  SPONSORED_PRODUCTS: products,
-  SPONSORED_BRANDS: brands,
-  SPONSORED_DISPLAY: display,
-});
 
 const QUERIES: Record<string, QueryDefinition> = {
   campaigns: {

@@ -1,7 +1,13 @@
 import { Router } from 'express';
 import type { Simulator } from '../simulator';
+import { createBidLimitsApi } from './bidLimits';
 import { createCampaignQueries } from './campaignQueries';
+import { createCampaignUpdates } from './campaignUpdates';
 
 export function createCampaignsApi(simulator: Simulator): Router {
-  return Router().use(createCampaignQueries(simulator));
+  return Router().use(
+    createCampaignQueries(simulator),
+    createCampaignUpdates(simulator),
+    createBidLimitsApi(simulator),
+  );
 }

@@ -3,12 +3,15 @@ import {
   AD_PRODUCTS,
   CAMPAIGN_STATES,
   type AdProduct,
+  type CampaignFailure,
   type CampaignState,
+  type WritableState,
 } from '../../../../core/contracts/campaigns';
 import { getMarketplace } from '../../../../core/marketplaces';
 import { convertToMinor } from '../../../../core/money';
 import { adsIdSchema, type AdsConnection } from './adsApi';
 import { queryEntities } from './entityQueries';
+import { updateEntities } from './entityUpdates';
 import type { AdsProfile } from './profiles';
 
 export type AdsCampaign = {
@@ -86,4 +89,27 @@ export async function listCampaigns(
     AD_PRODUCTS.map((adProduct) => queryCampaigns(connection, profile, { adProduct, states })),
   );
   return campaignLists.flat();
+}
+
+/** Returns one failure per campaign id, in order, with null for each confirmed write. */
+export function writeCampaignStates(
+  connection: AdsConnection,
+  { profileId }: AdsProfile,
+  change: { adProduct: AdProduct; campaignIds: string[]; state: WritableState },
+  onBatchHandled: (handledCount: number) => void,
+): Promise<(CampaignFailure | null)[]> {
+  const state = change.state.toUpperCase();
+  const updates = change.campaignIds.map((campaignId) => ({
+    item: { campaignId, state },
+    isApplied(entity: unknown) {
+      const { data } = campaignSchema.safeParse(entity);
+      return data?.id === campaignId && data.state === state;
+    },
+  }));
+  return updateEntities(
+    connection,
+    { profileId, adProduct: change.adProduct, entityType: 'campaigns' },
+    updates,
+    onBatchHandled,
+  );
 }

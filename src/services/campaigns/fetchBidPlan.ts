@@ -1,0 +1,52 @@
+import {
+  planBidChange,
+  type BidAction,
+  type CampaignItem,
+  type ChangePlan,
+} from '../../../core/campaignPlan';
+import { getCampaignKey, type Bid, type CampaignReference } from '../../../core/contracts/campaigns';
+import { OperationError } from '../../../core/errors';
+import { SECOND_MS } from '../../../core/time';
+import { streamFromBackend } from '../api/backend';
+
+/** Longer than the function's own timeout, so that the phone never gives up first. */
+export const BULK_CALL_OPTIONS = { timeoutMs: 310 * SECOND_MS };
+
+export function getCampaignReference({ campaign }: CampaignItem): CampaignReference {
+  return { marketplaceId: campaign.marketplaceId, adProduct: campaign.adProduct, id: campaign.id };
+}
+
+async function fetchAccountBids(sellerId: string, items: CampaignItem[], onCampaignRead: () => void) {
+  const bidsByCampaign = new Map<string, Bid[]>();
+  await streamFromBackend(
+    'streamCampaignBids',
+    { sellerId, campaigns: items.map(getCampaignReference) },
+    (chunk) => {
+      bidsByCampaign.set(getCampaignKey(chunk), chunk.bids);
+      onCampaignRead();
+    },
+    BULK_CALL_OPTIONS,
+  );
+  return items.map((item) => {
+    const bids = bidsByCampaign.get(getCampaignKey(item.campaign));
+    if (!bids)
+      throw new OperationError('unexpected_response', 'streamCampaignBids omitted a campaign');
+    return { item, bids };
+  });
+}
+
+/** Plans `action` from the bids that Amazon holds now, never from the stored list. */
+export async function fetchBidPlan(
+  items: CampaignItem[],
+  action: BidAction,
+  onCampaignRead: () => void,
+): Promise<ChangePlan> {
+  const sellerIds = new Set(items.map(({ channel }) => channel.sellerId));
+  const accountBids = await Promise.all(
+    [...sellerIds].map((sellerId) => {
+      const accountItems = items.filter(({ channel }) => channel.sellerId === sellerId);
+      return fetchAccountBids(sellerId, accountItems, onCampaignRead);
+    }),
+  );
+  return planBidChange(accountBids.flat(), action);
+}

@@ -1,0 +1,33 @@
+import type { ErrorCode } from '../../../core/errors';
+import { getChannels } from '../../stores/accountsStore';
+import { streamFromBackend } from '../api/backend';
+import { SYNC_KEY } from '../queryClient';
+import { writeCampaignList } from './campaignStorage';
+
+/** The error of each marketplace that could not be fetched, by channel key. */
+export type CampaignSyncErrors = Partial<Record<string, ErrorCode>>;
+
+export const getCampaignSyncKey = (sellerId: string) => [SYNC_KEY, 'campaigns', sellerId];
+
+/**
+ * Fetches an account's campaigns into storage. It stores nothing once `signal` is aborted, so an
+ * older reply cannot overwrite a newer one or the result of a change.
+ */
+export async function syncCampaigns(
+  sellerId: string,
+  signal: AbortSignal,
+): Promise<CampaignSyncErrors> {
+  const unanswered = new Set(getChannels().filter((channel) => channel.sellerId === sellerId));
+  const errorCodes: CampaignSyncErrors = {};
+  await streamFromBackend('streamCampaigns', { sellerId }, async (chunk) => {
+    const channel = [...unanswered].find(({ marketplace }) => marketplace.id === chunk.marketplaceId);
+    if (!channel || signal.aborted) return;
+    unanswered.delete(channel);
+    if (chunk.ok) await writeCampaignList(channel, chunk.list);
+    else errorCodes[channel.key] = chunk.errorCode;
+  });
+  // The remaining marketplaces have no advertising profile.
+  if (!signal.aborted)
+    await Promise.all([...unanswered].map((channel) => writeCampaignList(channel, null)));
+  return errorCodes;
+}
