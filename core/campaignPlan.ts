@@ -139,21 +139,3 @@ export function planStateChange(items: CampaignItem[], state: WritableState): Ch
 export function listBidChanges({ changes }: ChangePlan): BidChange[] {
   return changes.flatMap(({ bidChanges }) => bidChanges);
 }
-
-export type ChangeSummary = {
-  action: CampaignAction;
-  submittedAtMs: number;
-  successCount: number;
-  failedItems: CampaignItem[];
-};
-
-export function summarizeLastChange(items: CampaignItem[]): ChangeSummary | null {
-  const outcomes = items.flatMap(({ outcome }) => outcome ?? []);
-  if (outcomes.length === 0) return null;
-  const { action, submittedAtMs } = outcomes.reduce((latest, outcome) =>
-    outcome.submittedAtMs > latest.submittedAtMs ? outcome : latest,
-  );
-  const changedItems = items.filter(({ outcome }) => outcome?.submittedAtMs === submittedAtMs);
-  const failedItems = changedItems.filter(({ outcome }) => !outcome?.result.ok);
-  return { action, submittedAtMs, successCount: changedItems.length - failedItems.length, failedItems };
-}

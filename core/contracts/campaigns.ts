@@ -15,7 +15,7 @@ export const CAMPAIGN_STATES = ['enabled', 'paused', 'archived'] as const;
 export const MAX_CAMPAIGN_COUNT = 1000;
 export const MAX_BID_COUNT = 50_000;
 
-export const CAMPAIGN_FAILURE_REASONS = [
+const CAMPAIGN_FAILURE_REASONS = [
   /** A bid has neither its reviewed old value nor its new one, so nothing was written. */
   'changed_elsewhere',
   /** The caller's ads login may not edit the campaign's profile. */
@@ -57,6 +57,7 @@ const campaignSchema = campaignReferenceSchema.extend({
 export const campaignListSchema = z.object({
   fetchedAtMs: z.int(),
   isWritable: z.boolean(),
+  /** Ordered by name. */
   campaigns: z.array(campaignSchema),
 });
 

@@ -22,6 +22,10 @@ export const useCampaignChangeStore = create<CampaignChangeState>(() => ({
   errorCode: null,
 }));
 
+export function setChangeError(errorCode: ErrorCode | null): void {
+  useCampaignChangeStore.setState({ errorCode });
+}
+
 export function addHandledCount(handledCount: number): void {
   useCampaignChangeStore.setState(({ runningChange }) => ({
     runningChange: runningChange && {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isOutcomeCurrent, type StoredCampaigns } from '../../../core/campaignItems';
 import { campaignOutcomeSchema, type CampaignOutcome } from '../../../core/campaignPlan';
 import type { Channel } from '../../../core/channels';
 import {
@@ -6,7 +7,6 @@ import {
   type Campaign,
   type CampaignList,
 } from '../../../core/contracts/campaigns';
-import { DAY_MS } from '../../../core/time';
 import { getNowMs } from '../deviceServices';
 import {
   getStorageKey,
@@ -16,17 +16,9 @@ import {
 } from '../figures/accountStorage';
 import { createSplitEntries, readSplitValue } from './splitValues';
 
-const OUTCOME_LIFETIME_MS = DAY_MS;
-
-export type StoredCampaigns = { list: CampaignList | null; outcomes: CampaignOutcome[] };
-
 const getPath = ({ sellerId, marketplace }: Channel): StoragePath => [sellerId, 'campaigns', marketplace.id];
 const getListKey = (channel: Channel) => getStorageKey([...getPath(channel), 'list']);
 const getOutcomesKey = (channel: Channel) => getStorageKey([...getPath(channel), 'outcomes']);
-
-export function isOutcomeCurrent({ submittedAtMs }: CampaignOutcome, nowMs: number): boolean {
-  return nowMs - submittedAtMs < OUTCOME_LIFETIME_MS;
-}
 
 async function readStoredCampaigns(channel: Channel): Promise<StoredCampaigns> {
   const [list, outcomes] = await Promise.all([

@@ -10,11 +10,12 @@ import {
   type CampaignResult,
 } from '../../../core/contracts/campaigns';
 import { getErrorCode, type ErrorCode } from '../../../core/errors';
-import { addHandledCount, useCampaignChangeStore } from '../../stores/campaignChangeStore';
+import { getChannels } from '../../stores/accountsStore';
+import { addHandledCount, setChangeError, useCampaignChangeStore } from '../../stores/campaignChangeStore';
 import { streamFromBackend } from '../api/backend';
 import { getNowMs } from '../deviceServices';
 import { queryClient } from '../queryClient';
-import { writeOutcomes } from './campaignStorage';
+import { clearOutcomes, writeOutcomes } from './campaignStorage';
 import { BULK_CALL_OPTIONS, getCampaignReference } from './fetchBidPlan';
 import { getCampaignSyncKey } from './syncCampaigns';
 
@@ -97,9 +98,17 @@ export async function submitChangePlan(plan: ChangePlan): Promise<void> {
     [...sellerIds].map((sellerId) => {
       const changes = plan.changes.filter(({ item }) => item.channel.sellerId === sellerId);
       return submitAccountChanges({ sellerId, action, submittedAtMs, changes }).catch(
-        (error: unknown) => useCampaignChangeStore.setState({ errorCode: getErrorCode(error) }),
+        (error: unknown) => setChangeError(getErrorCode(error)),
       );
     }),
   );
   useCampaignChangeStore.setState({ runningChange: null });
+}
+
+export async function dismissOutcomes(): Promise<void> {
+  try {
+    await Promise.all(getChannels().map(clearOutcomes));
+  } catch (error) {
+    setChangeError(getErrorCode(error));
+  }
 }

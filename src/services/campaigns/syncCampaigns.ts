@@ -1,13 +1,21 @@
 import type { ErrorCode } from '../../../core/errors';
 import { getChannels } from '../../stores/accountsStore';
 import { streamFromBackend } from '../api/backend';
-import { SYNC_KEY } from '../queryClient';
+import { SYNC_KEY, queryClient } from '../queryClient';
 import { writeCampaignList } from './campaignStorage';
 
 /** The error of each marketplace that could not be fetched, by channel key. */
 export type CampaignSyncErrors = Partial<Record<string, ErrorCode>>;
 
-export const getCampaignSyncKey = (sellerId: string) => [SYNC_KEY, 'campaigns', sellerId];
+const CAMPAIGN_SYNC_KEY = [SYNC_KEY, 'campaigns'];
+
+export function getCampaignSyncKey(sellerId: string): string[] {
+  return [...CAMPAIGN_SYNC_KEY, sellerId];
+}
+
+export function refetchCampaigns(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: CAMPAIGN_SYNC_KEY });
+}
 
 /**
  * Fetches an account's campaigns into storage. It stores nothing once `signal` is aborted, so an

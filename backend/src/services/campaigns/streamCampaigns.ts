@@ -13,6 +13,8 @@ import { logFailure } from '../../logFailure';
 import type { AccountCaller } from '../accounts/accountAccess';
 import { requireCampaignAccess } from './campaignAccess';
 
+const nameCollator = new Intl.Collator('en', { numeric: true });
+
 async function fetchCampaignList(
   connection: AdsConnection,
   profile: AdsProfile,
@@ -47,6 +49,7 @@ async function fetchCampaignList(
       bidLimits: getBidLimits(bidConfigurations, marketplace, campaign),
     };
   });
+  campaigns.sort((first, second) => nameCollator.compare(first.name, second.name));
   return { fetchedAtMs, isWritable: profile.isWritable, campaigns };
 }
 

@@ -1,0 +1,99 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ChangePlan } from '../../../core/campaignPlan';
+import StateMessage from '../../components/StateMessage';
+import { useCampaignFilter } from '../../hooks/useCampaignFilter';
+import { useCampaigns } from '../../hooks/useCampaigns';
+import { useCampaignSelection } from '../../hooks/useCampaignSelection';
+import { submitChangePlan } from '../../services/campaigns/submitChangePlan';
+import { refetchCampaigns } from '../../services/campaigns/syncCampaigns';
+import { gaps } from '../../theme';
+import { useBidForm } from './bidForm';
+import CampaignFilters from './CampaignFilters';
+import CampaignNotices from './CampaignNotices';
+import CampaignRow from './CampaignRow';
+import ChangeBar from './ChangeBar';
+import ChangeSheet, { type ChangeRequest } from './ChangeSheet';
+import SelectAllRow from './SelectAllRow';
+
+function getEmptyStateName({ items, isConnected, isLoading, staleChannels }: ReturnType<typeof useCampaigns>) {
+  if (items.length > 0) return 'noMatches';
+  if (!isConnected) return 'notConnected';
+  if (isLoading) return 'loading';
+  return staleChannels.length > 0 ? 'failed' : 'noCampaigns';
+}
+
+export default function CampaignManager() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const campaigns = useCampaigns();
+  const filter = useCampaignFilter(campaigns.items);
+  const selection = useCampaignSelection(filter.visibleItems);
+  // The form outlives the sheet, so that closing the sheet by accident loses no input.
+  const form = useBidForm();
+  const [request, setRequest] = useState<ChangeRequest | null>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const emptyStateName = getEmptyStateName(campaigns);
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    await refetchCampaigns();
+    setIsRefreshing(false);
+  }
+
+  function handleClose(): void {
+    setRequest(null);
+    form.clearErrors();
+  }
+
+  function handleConfirm(plan: ChangePlan): void {
+    void submitChangePlan(plan);
+    setRequest(null);
+    selection.clearSelection();
+    form.reset();
+  }
+
+  return (
+    <>
+      <FlashList
+        data={filter.visibleItems}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item }) => (
+          <CampaignRow item={item} isSelected={selection.selectedKeys.has(item.key)} onToggle={selection.toggleItem} />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <CampaignNotices staleChannels={campaigns.staleChannels} onRetry={refetchCampaigns} />
+            {campaigns.items.length > 0 && <CampaignFilters filter={filter} />}
+            {filter.visibleItems.length > 0 && (
+              <SelectAllRow selection={selection} visibleCount={filter.visibleItems.length} isLoading={campaigns.isLoading} isSyncing={campaigns.isSyncing} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <StateMessage
+            icon={emptyStateName === 'noMatches' ? 'magnify' : 'bullhorn-outline'}
+            isLoading={emptyStateName === 'loading'}
+            title={t(`campaigns.emptyStates.${emptyStateName}.title`)}
+            message={t(`campaigns.emptyStates.${emptyStateName}.message`)}
+          />
+        }
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        // By default the list scrolls to keep a row in place when a filter changes the rows.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: gaps.small + insets.bottom }}
+      />
+      <ChangeBar items={campaigns.items} selection={selection} onRequest={setRequest} />
+      {request && <ChangeSheet request={request} form={form} onConfirm={handleConfirm} onClose={handleClose} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: gaps.medium, padding: gaps.page, paddingBottom: gaps.tight },
+});

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import InlineBanner from '../../components/InlineBanner';
+import type { StaleChannel } from '../../hooks/useCampaigns';
+import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
+import { formatMoment } from '../../i18n/dates';
+import { joinChannelNames } from '../../i18n/names';
+import { useStackNavigation } from '../../navigation';
+import { useAccountsStore } from '../../stores/accountsStore';
+import { useAdsConnectionsStore } from '../../stores/adsConnectionsStore';
+
+type CampaignNoticesProps = { staleChannels: StaleChannel[]; onRetry: () => void };
+
+function AdsConnectionBanners() {
+  const { t } = useTranslation();
+  const { navigate } = useStackNavigation();
+  const accounts = useAccountsStore((state) => state.accounts);
+  const connections = useAdsConnectionsStore((state) => state.connections);
+  return accounts.map(({ sellerId, storeName }) => {
+    const connection = connections[sellerId];
+    if (connection && !connection.isRevoked) return null;
+    return (
+      <InlineBanner
+        key={sellerId}
+        tone={connection ? 'warning' : 'info'}
+        message={t(connection ? 'campaigns.revoked' : 'campaigns.notConnected', { storeName })}
+        action={{
+          label: t(connection ? 'campaigns.reconnectAds' : 'campaigns.connectAds'),
+          onPress: () => navigate('ConnectAds', { sellerId }),
+        }}
+      />
+    );
+  });
+}
+
+/** Says which campaigns are missing or out of date, and why. */
+export default function CampaignNotices({ staleChannels, onRetry }: CampaignNoticesProps) {
+  const { t } = useTranslation();
+  const nowMs = useCurrentMinuteMs();
+
+  const errorCodes = new Set(staleChannels.map(({ errorCode }) => errorCode));
+  // AdsConnectionBanners explains a revocation.
+  errorCodes.delete('ads_revoked');
+  const sentences = [...errorCodes].map((code): string => {
+    if (code === 'network') return t('errors.network');
+    const names = joinChannelNames(staleChannels.filter(({ errorCode }) => errorCode === code));
+    return t('campaigns.channelError', { names, reason: t(`errors.${code}`) });
+  });
+  const fetchTimesMs = staleChannels.flatMap(({ fetchedAtMs }) => fetchedAtMs ?? []);
+  if (fetchTimesMs.length > 0) {
+    const time = formatMoment(Math.min(...fetchTimesMs), nowMs);
+    sentences.unshift(t('campaigns.lastUpdated', { time }));
+  }
+
+  return (
+    <>
+      <AdsConnectionBanners />
+      {sentences.length > 0 && (
+        <InlineBanner
+          tone="warning"
+          message={sentences.join(' ')}
+          action={errorCodes.size > 0 ? { label: t('common.retry'), onPress: onRetry } : undefined}
+          testID="banner-stale"
+        />
+      )}
+    </>
+  );
+}
