@@ -8,7 +8,8 @@ export const MAX_INCREASE_PERCENT = 300;
 const PERCENT_FRACTION_DIGITS = 2;
 
 export type BidDirection = 'increase' | 'decrease';
-export type BidInputError = TypedAmountError | 'zeroPercent' | 'percentOutOfRange' | 'bidOutOfRange';
+export type BidInputError =
+  TypedAmountError | 'zeroPercent' | 'percentOutOfRange' | 'bidOutOfRange';
 export type ParsedBidInput = { action: BidAction } | { error: BidInputError };
 
 const SIGN_PATTERN = /^\s*[-+−–＋－]\s*/;

@@ -24,7 +24,10 @@ function getLockReason(campaign: Campaign, list: CampaignList): CampaignItem['lo
 }
 
 /** In the order of the channels and their lists, with archived campaigns last. */
-export function listCampaignItems(channelCampaigns: ChannelCampaigns[], nowMs: number): CampaignItem[] {
+export function listCampaignItems(
+  channelCampaigns: ChannelCampaigns[],
+  nowMs: number,
+): CampaignItem[] {
   const items = channelCampaigns.flatMap(({ channel, list, outcomes }) => {
     if (!list) return [];
     const outcomesById = new Map(
@@ -32,14 +35,13 @@ export function listCampaignItems(channelCampaigns: ChannelCampaigns[], nowMs: n
         .filter((outcome) => isOutcomeCurrent(outcome, nowMs))
         .map((outcome) => [outcome.result.id, outcome]),
     );
-    return list.campaigns
-      .map((campaign) => ({
-        key: `${channel.key}:${campaign.id}`,
-        channel,
-        campaign,
-        lockReason: getLockReason(campaign, list),
-        outcome: outcomesById.get(campaign.id),
-      }));
+    return list.campaigns.map((campaign) => ({
+      key: `${channel.key}:${campaign.id}`,
+      channel,
+      campaign,
+      lockReason: getLockReason(campaign, list),
+      outcome: outcomesById.get(campaign.id),
+    }));
   });
   return [
     ...items.filter(({ lockReason }) => lockReason !== 'archived'),

@@ -48,7 +48,11 @@ export type PlannedChange = {
 
 export type ExclusionCause =
   | { reason: 'noBids' | 'unchanged' | 'notPerClick' }
-  | { reason: 'belowMinimum' | 'aboveMaximum' | 'aboveBudget'; bidMinor: number; limitMinor: number };
+  | {
+      reason: 'belowMinimum' | 'aboveMaximum' | 'aboveBudget';
+      bidMinor: number;
+      limitMinor: number;
+    };
 
 export type Exclusion = { item: CampaignItem; cause: ExclusionCause };
 
@@ -76,12 +80,17 @@ function findLimitViolation(
 }
 
 /** The values of an unfinished change by the same percentage, by bid key. */
-function getUnfinishedChanges({ outcome }: CampaignItem, action: BidAction): Map<string, BidChange> {
+function getUnfinishedChanges(
+  { outcome }: CampaignItem,
+  action: BidAction,
+): Map<string, BidChange> {
   const isSameAction =
     action.type === 'scaleBid' &&
     outcome?.action.type === 'scaleBid' &&
     outcome.action.percent === action.percent;
-  return new Map(isSameAction ? outcome.bidChanges.map((change) => [getBidKey(change), change]) : []);
+  return new Map(
+    isSameAction ? outcome.bidChanges.map((change) => [getBidKey(change), change]) : [],
+  );
 }
 
 function planCampaignBids(

@@ -22,7 +22,15 @@ export function useCampaignFilter(items: CampaignItem[]) {
     return isSearchable ? searchCampaignItems(channelItems, searchText) : channelItems;
   }, [items, channelKey, isSearchable, searchText]);
 
-  return { visibleItems, channels, channelKey, setChannelKey, isSearchable, searchText, setSearchText };
+  return {
+    visibleItems,
+    channels,
+    channelKey,
+    setChannelKey,
+    isSearchable,
+    searchText,
+    setSearchText,
+  };
 }
 
 export type CampaignFilter = ReturnType<typeof useCampaignFilter>;

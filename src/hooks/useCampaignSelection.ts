@@ -25,7 +25,8 @@ export function useCampaignSelection(visibleItems: CampaignItem[]) {
     isAllSelected,
     hasSelectableItems: selectableItems.length > 0,
     toggleItem,
-    toggleAll: () => setSelectedKeys(new Set(isAllSelected ? [] : selectableItems.map(({ key }) => key))),
+    toggleAll: () =>
+      setSelectedKeys(new Set(isAllSelected ? [] : selectableItems.map(({ key }) => key))),
     clearSelection: () => setSelectedKeys(new Set()),
   };
 }

@@ -68,7 +68,8 @@ export function useCampaigns() {
 
   const lacksList = channels.some(
     ({ sellerId, marketplace }, index) =>
-      connections[sellerId]?.marketplaceIds.includes(marketplace.id) && !storedCampaigns[index]?.list,
+      connections[sellerId]?.marketplaceIds.includes(marketplace.id) &&
+      !storedCampaigns[index]?.list,
   );
 
   return {

@@ -17,7 +17,12 @@ export default function CampaignsScreen() {
       title={t('campaigns.title')}
       headerAction={
         isPro && (
-          <GlyphButton icon="refresh" label={t('shell.refresh')} onPress={refetchCampaigns} testID="refresh-campaigns" />
+          <GlyphButton
+            icon="refresh"
+            label={t('shell.refresh')}
+            onPress={refetchCampaigns}
+            testID="refresh-campaigns"
+          />
         )
       }
     >

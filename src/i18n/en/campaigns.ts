@@ -56,7 +56,8 @@ export const campaigns = {
   actions: { enabled: 'Enable', paused: 'Pause', setBid: 'Set bid', scaleBid: 'Change bid by %' },
   offline: 'You are offline. Changes need a connection and are never sent later.',
   tooManyCampaigns: 'One change can cover {{limit}} campaigns. Select fewer.',
-  tooManyBids: 'This covers {{formattedCount}} bids, and one change can cover {{limit}}. Select fewer campaigns.',
+  tooManyBids:
+    'This covers {{formattedCount}} bids, and one change can cover {{limit}}. Select fewer campaigns.',
   form: {
     direction: 'Direction',
     directions: { increase: 'Increase', decrease: 'Decrease' },
@@ -90,7 +91,8 @@ export const campaigns = {
       enabled: 'An enabled campaign can start spending at once.',
       paused: 'A paused campaign shows no ads until you enable it again.',
     },
-    targetCount_zero: 'No keyword or target bids change. Those without their own bid follow the default.',
+    targetCount_zero:
+      'No keyword or target bids change. Those without their own bid follow the default.',
     targetCount_one: '{{formattedCount}} keyword or target bid changes too.',
     targetCount_other: '{{formattedCount}} keyword and target bids change too.',
     replacesTuning: 'This replaces the bids you set for single keywords and targets.',
@@ -121,7 +123,7 @@ export const campaigns = {
   },
   summary: {
     allChanged: '{{campaigns}} changed.',
-    someChanged: '{{successCount}} of {{campaigns}} changed. Each row gives its reason.',
+    someChanged: '{{successCount}} of {{campaigns}} confirmed.',
   },
   outcome: {
     statuses: {

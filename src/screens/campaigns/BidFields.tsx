@@ -15,7 +15,12 @@ import { formatCampaignCount } from './campaignText';
 
 const DIRECTIONS = ['increase', 'decrease'] as const;
 
-type BidFieldsProps = { form: BidForm; field: BidField; campaignCount: number; onSubmit: () => void };
+type BidFieldsProps = {
+  form: BidForm;
+  field: BidField;
+  campaignCount: number;
+  onSubmit: () => void;
+};
 
 export default function BidFields({ form, field, campaignCount, onSubmit }: BidFieldsProps) {
   const { t } = useTranslation();

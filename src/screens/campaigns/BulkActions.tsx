@@ -6,11 +6,11 @@ import GlyphButton from '../../components/GlyphButton';
 import InlineBanner from '../../components/InlineBanner';
 import Tappable from '../../components/Tappable';
 import ThemedText from '../../components/ThemedText';
+import type { CampaignSelection } from '../../hooks/useCampaignSelection';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatCount } from '../../i18n/figures';
 import { defineStyles, gaps, radii } from '../../theme';
 import type { ChangeRequest } from './ChangeSheet';
-import type { CampaignSelection } from '../../hooks/useCampaignSelection';
 
 const ACTIONS = [
   { name: 'enabled', icon: 'play-circle-outline', testID: 'enable-campaigns' },
@@ -19,7 +19,10 @@ const ACTIONS = [
   { name: 'scaleBid', icon: 'percent-outline', testID: 'bid-by-percent' },
 ] as const;
 
-type BulkActionsProps = { selection: CampaignSelection; onRequest: (request: ChangeRequest) => void };
+type BulkActionsProps = {
+  selection: CampaignSelection;
+  onRequest: (request: ChangeRequest) => void;
+};
 
 export default function BulkActions({ selection, onRequest }: BulkActionsProps) {
   const { t } = useTranslation();
@@ -39,7 +42,12 @@ export default function BulkActions({ selection, onRequest }: BulkActionsProps) 
         <ThemedText variant="strong" testID="selected-count">
           {t('campaigns.selectedCount', { formattedCount: formatCount(items.length) })}
         </ThemedText>
-        <GlyphButton icon="close" color="textMuted" label={t('campaigns.clearSelection')} onPress={selection.clearSelection} />
+        <GlyphButton
+          icon="close"
+          color="textMuted"
+          label={t('campaigns.clearSelection')}
+          onPress={selection.clearSelection}
+        />
       </View>
       {!isOnline && <InlineBanner tone="warning" message={t('campaigns.offline')} />}
       {isTooLarge && (

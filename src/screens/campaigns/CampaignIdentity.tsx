@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CampaignItem } from '../../../core/campaignPlan';
@@ -6,7 +7,6 @@ import ThemedText from '../../components/ThemedText';
 import { useMaskedName } from '../../hooks/useMaskedName';
 import { getChannelName } from '../../i18n/names';
 import { gaps } from '../../theme';
-import type { ReactNode } from 'react';
 
 type CampaignIdentityProps = { item: CampaignItem; accessory?: ReactNode };
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ChangePlan } from '../../../core/campaignPlan';
 import StateMessage from '../../components/StateMessage';
-import { useCampaignFilter } from '../../hooks/useCampaignFilter';
+import { ALL_CHANNELS, useCampaignFilter } from '../../hooks/useCampaignFilter';
 import { useCampaigns } from '../../hooks/useCampaigns';
 import { useCampaignSelection } from '../../hooks/useCampaignSelection';
 import { submitChangePlan } from '../../services/campaigns/submitChangePlan';
@@ -19,7 +19,12 @@ import ChangeBar from './ChangeBar';
 import ChangeSheet, { type ChangeRequest } from './ChangeSheet';
 import SelectAllRow from './SelectAllRow';
 
-function getEmptyStateName({ items, isConnected, isLoading, staleChannels }: ReturnType<typeof useCampaigns>) {
+function getEmptyStateName({
+  items,
+  isConnected,
+  isLoading,
+  staleChannels,
+}: ReturnType<typeof useCampaigns>) {
   if (items.length > 0) return 'noMatches';
   if (!isConnected) return 'notConnected';
   if (isLoading) return 'loading';
@@ -62,14 +67,23 @@ export default function CampaignManager() {
         data={filter.visibleItems}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => (
-          <CampaignRow item={item} isSelected={selection.selectedKeys.has(item.key)} onToggle={selection.toggleItem} />
+          <CampaignRow
+            item={item}
+            isSelected={selection.selectedKeys.has(item.key)}
+            onToggle={selection.toggleItem}
+          />
         )}
         ListHeaderComponent={
           <View style={styles.header}>
             <CampaignNotices staleChannels={campaigns.staleChannels} onRetry={refetchCampaigns} />
             {campaigns.items.length > 0 && <CampaignFilters filter={filter} />}
             {filter.visibleItems.length > 0 && (
-              <SelectAllRow selection={selection} visibleCount={filter.visibleItems.length} isLoading={campaigns.isLoading} isSyncing={campaigns.isSyncing} />
+              <SelectAllRow
+                selection={selection}
+                visibleCount={filter.visibleItems.length}
+                isLoading={campaigns.isLoading && filter.channelKey === ALL_CHANNELS}
+                isSyncing={campaigns.isSyncing}
+              />
             )}
           </View>
         }
@@ -89,7 +103,14 @@ export default function CampaignManager() {
         contentContainerStyle={{ paddingBottom: gaps.small + insets.bottom }}
       />
       <ChangeBar items={campaigns.items} selection={selection} onRequest={setRequest} />
-      {request && <ChangeSheet request={request} form={form} onConfirm={handleConfirm} onClose={handleClose} />}
+      {request && (
+        <ChangeSheet
+          request={request}
+          form={form}
+          onConfirm={handleConfirm}
+          onClose={handleClose}
+        />
+      )}
     </>
   );
 }

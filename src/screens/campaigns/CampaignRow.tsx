@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CampaignItem } from '../../../core/campaignPlan';
 import Glyph from '../../components/Glyph';
+import LabeledFigure from '../../components/LabeledFigure';
 import Tappable from '../../components/Tappable';
 import ThemedText from '../../components/ThemedText';
 import ToneTag from '../../components/ToneTag';
@@ -11,11 +12,14 @@ import { defineStyles, gaps, radii } from '../../theme';
 import CampaignIdentity from './CampaignIdentity';
 import { formatBidRange } from './campaignText';
 import OutcomeNote from './OutcomeNote';
-import LabeledFigure from '../../components/LabeledFigure';
 
 const STATE_TONES = { enabled: 'success', paused: 'warning', archived: 'neutral' } as const;
 
-type CampaignRowProps = { item: CampaignItem; isSelected: boolean; onToggle: (key: string) => void };
+type CampaignRowProps = {
+  item: CampaignItem;
+  isSelected: boolean;
+  onToggle: (key: string) => void;
+};
 
 const CampaignDetails = memo(function CampaignDetails({ item }: { item: CampaignItem }) {
   const { t } = useTranslation();
@@ -26,7 +30,13 @@ const CampaignDetails = memo(function CampaignDetails({ item }: { item: Campaign
     <View style={styles.details}>
       <CampaignIdentity
         item={item}
-        accessory={<ToneTag tone={STATE_TONES[state]} label={t(`campaigns.states.${state}`)} testID="campaign-state" />}
+        accessory={
+          <ToneTag
+            tone={STATE_TONES[state]}
+            label={t(`campaigns.states.${state}`)}
+            testID="campaign-state"
+          />
+        }
       />
       {state !== 'archived' && (
         <View style={styles.figures}>
@@ -42,7 +52,9 @@ const CampaignDetails = memo(function CampaignDetails({ item }: { item: Campaign
             variant="strong"
             color={defaultBids ? 'amount' : 'textMuted'}
             label={t(isPerClick ? 'campaigns.defaultBid' : 'campaigns.defaultViewBid')}
-            value={defaultBids ? formatBidRange(defaultBids, currency) : t('campaigns.noDefaultBid')}
+            value={
+              defaultBids ? formatBidRange(defaultBids, currency) : t('campaigns.noDefaultBid')
+            }
             testID="campaign-bid"
             style={styles.bid}
           />

@@ -9,14 +9,22 @@ import ProgressNotice from '../../components/ProgressNotice';
 import type { CampaignSelection } from '../../hooks/useCampaignSelection';
 import { formatCount } from '../../i18n/figures';
 import { dismissOutcomes } from '../../services/campaigns/submitChangePlan';
-import { setChangeError, useCampaignChangeStore, type RunningChange } from '../../stores/campaignChangeStore';
+import {
+  setChangeError,
+  useCampaignChangeStore,
+  type RunningChange,
+} from '../../stores/campaignChangeStore';
 import { defineStyles, gaps } from '../../theme';
 import BulkActions from './BulkActions';
 import { formatCampaignCount } from './campaignText';
 import type { ChangeRequest } from './ChangeSheet';
 
 type RequestHandler = (request: ChangeRequest) => void;
-type ChangeBarProps = { items: CampaignItem[]; selection: CampaignSelection; onRequest: RequestHandler };
+type ChangeBarProps = {
+  items: CampaignItem[];
+  selection: CampaignSelection;
+  onRequest: RequestHandler;
+};
 
 function ChangeProgress({ action, handledCount, totalCount }: RunningChange) {
   const { t } = useTranslation();
@@ -33,7 +41,13 @@ function ChangeProgress({ action, handledCount, totalCount }: RunningChange) {
   );
 }
 
-function SummaryBanner({ summary, onRequest }: { summary: ChangeSummary; onRequest: RequestHandler }) {
+function SummaryBanner({
+  summary,
+  onRequest,
+}: {
+  summary: ChangeSummary;
+  onRequest: RequestHandler;
+}) {
   const { t } = useTranslation();
   const { action, successCount, failedItems } = summary;
   const hasFailures = failedItems.length > 0;
@@ -73,7 +87,13 @@ export default function ChangeBar({ items, selection, onRequest }: ChangeBarProp
     if (selection.selectedItems.length > 0)
       return <BulkActions selection={selection} onRequest={onRequest} />;
     if (errorCode)
-      return <InlineBanner tone="error" message={t(`errors.${errorCode}`)} onDismiss={() => setChangeError(null)} />;
+      return (
+        <InlineBanner
+          tone="error"
+          message={t(`errors.${errorCode}`)}
+          onDismiss={() => setChangeError(null)}
+        />
+      );
     const summary = summarizeLastChange(items);
     return summary && <SummaryBanner summary={summary} onRequest={onRequest} />;
   }

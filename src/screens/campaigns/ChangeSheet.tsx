@@ -38,7 +38,10 @@ type ChangeSheetProps = {
 
 type SheetStep = { title: string; children: ReactNode; footer?: ReactNode };
 
-function ConfirmButton({ plan, onConfirm }: { plan: ChangePlan } & Pick<ChangeSheetProps, 'onConfirm'>) {
+function ConfirmButton({
+  plan,
+  onConfirm,
+}: { plan: ChangePlan } & Pick<ChangeSheetProps, 'onConfirm'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const bidCount = listBidChanges(plan).length;
@@ -80,8 +83,16 @@ export default function ChangeSheet({ request, form, onConfirm, onClose }: Chang
     });
     return {
       title,
-      children: <BidFields form={form} field={field} campaignCount={items.length} onSubmit={submitForm} />,
-      footer: <ActionButton label={t('campaigns.form.review')} onPress={submitForm} testID="review-changes" />,
+      children: (
+        <BidFields form={form} field={field} campaignCount={items.length} onSubmit={submitForm} />
+      ),
+      footer: (
+        <ActionButton
+          label={t('campaigns.form.review')}
+          onPress={submitForm}
+          testID="review-changes"
+        />
+      ),
     };
   }
 
@@ -95,7 +106,14 @@ export default function ChangeSheet({ request, form, onConfirm, onClose }: Chang
       doneCount: formatCount(readCount),
       campaigns: formatCampaignCount(items.length),
     });
-    return <ProgressNotice message={message} doneCount={readCount} totalCount={items.length} testID="review-progress" />;
+    return (
+      <ProgressNotice
+        message={message}
+        doneCount={readCount}
+        totalCount={items.length}
+        testID="review-progress"
+      />
+    );
   }
 
   function getReviewStep(): SheetStep {

@@ -10,7 +10,12 @@ import SurfaceCard from '../../components/SurfaceCard';
 import ThemedText from '../../components/ThemedText';
 import { formatCount } from '../../i18n/figures';
 import CampaignIdentity from './CampaignIdentity';
-import { describeAction, describeExclusion, formatCampaignCount, getCountOptions } from './campaignText';
+import {
+  describeAction,
+  describeExclusion,
+  formatCampaignCount,
+  getCountOptions,
+} from './campaignText';
 import PlannedChangeRow from './PlannedChangeRow';
 
 const FIRST_PAGE_SIZE = 10;
@@ -30,7 +35,9 @@ function PagedSection<Row>({ title, rows, renderRow }: PagedSectionProps<Row>) {
       {rows.length > shownCount && (
         <ActionButton
           appearance="plain"
-          label={t('campaigns.review.showMore', { formattedCount: formatCount(rows.length - shownCount) })}
+          label={t('campaigns.review.showMore', {
+            formattedCount: formatCount(rows.length - shownCount),
+          })}
           onPress={() => setShownCount(shownCount + PAGE_SIZE)}
         />
       )}
@@ -41,14 +48,18 @@ function PagedSection<Row>({ title, rows, renderRow }: PagedSectionProps<Row>) {
 function PlanSummary({ plan }: { plan: ChangePlan }) {
   const { t } = useTranslation();
   const { action, changes } = plan;
-  if (!changes[0]) return <InlineBanner tone="error" message={t('campaigns.review.nothingToChange')} />;
+  if (!changes[0])
+    return <InlineBanner tone="error" message={t('campaigns.review.nothingToChange')} />;
 
   const { name, value } = describeAction(action, changes[0].item.channel.marketplace.currency);
   const targetCount = listBidChanges(plan).filter((change) => !isDefaultBid(change)).length;
   return (
     <>
       <ThemedText variant="heading" testID="change-headline">
-        {t(`campaigns.review.headlines.${name}`, { value, campaigns: formatCampaignCount(changes.length) })}
+        {t(`campaigns.review.headlines.${name}`, {
+          value,
+          campaigns: formatCampaignCount(changes.length),
+        })}
       </ThemedText>
       <ThemedText color="textMuted">
         {action.type === 'setState'
@@ -77,7 +88,9 @@ export default function PlanDetails({ plan }: { plan: ChangePlan }) {
     <>
       <PlanSummary plan={plan} />
       <PagedSection
-        title={t('campaigns.review.excluded', { formattedCount: formatCount(plan.exclusions.length) })}
+        title={t('campaigns.review.excluded', {
+          formattedCount: formatCount(plan.exclusions.length),
+        })}
         rows={plan.exclusions}
         renderRow={(exclusion) => (
           <SurfaceCard key={exclusion.item.key} testID="excluded-campaign">
@@ -91,7 +104,9 @@ export default function PlanDetails({ plan }: { plan: ChangePlan }) {
       <PagedSection
         title={t('campaigns.review.included')}
         rows={plan.changes}
-        renderRow={(change) => <PlannedChangeRow key={change.item.key} action={plan.action} change={change} />}
+        renderRow={(change) => (
+          <PlannedChangeRow key={change.item.key} action={plan.action} change={change} />
+        )}
       />
     </>
   );

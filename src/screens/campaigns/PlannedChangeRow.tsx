@@ -51,7 +51,10 @@ function BidTransition({ label, bidChanges, currency }: BidTransitionProps) {
   );
 }
 
-export default function PlannedChangeRow({ action, change: { item, bidChanges } }: PlannedChangeRowProps) {
+export default function PlannedChangeRow({
+  action,
+  change: { item, bidChanges },
+}: PlannedChangeRowProps) {
   const { t } = useTranslation();
   const { currency } = item.channel.marketplace;
   const targetChanges = bidChanges.filter((change) => !isDefaultBid(change));
@@ -87,5 +90,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: gaps.medium,
   },
-  values: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', columnGap: gaps.small },
+  values: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: gaps.small,
+  },
 });

@@ -21,7 +21,12 @@ function getCheckboxState({ isAllSelected, selectedItems }: CampaignSelection) {
   return { checked: false, icon: 'checkbox-blank-outline' } as const;
 }
 
-export default function SelectAllRow({ selection, visibleCount, isLoading, isSyncing }: SelectAllRowProps) {
+export default function SelectAllRow({
+  selection,
+  visibleCount,
+  isLoading,
+  isSyncing,
+}: SelectAllRowProps) {
   const { t } = useTranslation();
   const { checked, icon } = getCheckboxState(selection);
   return (
@@ -47,6 +52,16 @@ export default function SelectAllRow({ selection, visibleCount, isLoading, isSyn
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  checkbox: { flexDirection: 'row', alignItems: 'center', gap: gaps.medium, paddingHorizontal: gaps.large },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  checkbox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gaps.medium,
+    paddingHorizontal: gaps.large,
+  },
 });

@@ -20,8 +20,7 @@ import { formatRangeBounds } from './campaignText';
 type BidFormValues = Record<BidAction['type'], string> & { direction: BidDirection };
 
 export type BidField =
-  | { type: 'scaleBid' }
-  | { type: 'setBid'; currency: Currency; limits: BidRange | null };
+  { type: 'scaleBid' } | { type: 'setBid'; currency: Currency; limits: BidRange | null };
 
 export function useBidForm() {
   return useForm<BidFormValues>({

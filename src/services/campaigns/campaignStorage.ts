@@ -16,7 +16,11 @@ import {
 } from '../figures/accountStorage';
 import { createSplitEntries, readSplitValue } from './splitValues';
 
-const getPath = ({ sellerId, marketplace }: Channel): StoragePath => [sellerId, 'campaigns', marketplace.id];
+const getPath = ({ sellerId, marketplace }: Channel): StoragePath => [
+  sellerId,
+  'campaigns',
+  marketplace.id,
+];
 const getListKey = (channel: Channel) => getStorageKey([...getPath(channel), 'list']);
 const getOutcomesKey = (channel: Channel) => getStorageKey([...getPath(channel), 'outcomes']);
 

@@ -4,28 +4,31 @@ import {
   type CampaignItem,
   type ChangePlan,
 } from '../../../core/campaignPlan';
-import { getCampaignKey, type Bid, type CampaignReference } from '../../../core/contracts/campaigns';
+import {
+  getCampaignKey,
+  type Bid,
+  type CampaignReference,
+} from '../../../core/contracts/campaigns';
 import { OperationError } from '../../../core/errors';
-import { SECOND_MS } from '../../../core/time';
-import { streamFromBackend } from '../api/backend';
-
-/** Longer than the function's own timeout, so that the phone never gives up first. */
-export const BULK_CALL_OPTIONS = { timeoutMs: 310 * SECOND_MS };
+import { streamCampaignOperation } from './streamCampaignOperation';
 
 export function getCampaignReference({ campaign }: CampaignItem): CampaignReference {
   return { marketplaceId: campaign.marketplaceId, adProduct: campaign.adProduct, id: campaign.id };
 }
 
-async function fetchAccountBids(sellerId: string, items: CampaignItem[], onCampaignRead: () => void) {
+async function fetchAccountBids(
+  sellerId: string,
+  items: CampaignItem[],
+  onCampaignRead: () => void,
+) {
   const bidsByCampaign = new Map<string, Bid[]>();
-  await streamFromBackend(
+  await streamCampaignOperation(
     'streamCampaignBids',
     { sellerId, campaigns: items.map(getCampaignReference) },
     (chunk) => {
       bidsByCampaign.set(getCampaignKey(chunk), chunk.bids);
       onCampaignRead();
     },
-    BULK_CALL_OPTIONS,
   );
   return items.map((item) => {
     const bids = bidsByCampaign.get(getCampaignKey(item.campaign));

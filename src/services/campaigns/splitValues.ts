@@ -29,9 +29,10 @@ export async function createSplitEntries(key: string, value: unknown): Promise<S
   const unusedKeys = (await readPartKeys(key)).slice(partCount);
   return [
     [key, value === null ? null : partCount],
-    ...listPartKeys(key, partCount).map(
-      (partKey, index): StoredEntry => [partKey, json.slice(index * PART_LENGTH, (index + 1) * PART_LENGTH)],
-    ),
+    ...listPartKeys(key, partCount).map((partKey, index): StoredEntry => [
+      partKey,
+      json.slice(index * PART_LENGTH, (index + 1) * PART_LENGTH),
+    ]),
     ...unusedKeys.map((partKey): StoredEntry => [partKey, null]),
   ];
 }

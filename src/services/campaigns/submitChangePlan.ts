@@ -11,12 +11,16 @@ import {
 } from '../../../core/contracts/campaigns';
 import { getErrorCode, type ErrorCode } from '../../../core/errors';
 import { getChannels } from '../../stores/accountsStore';
-import { addHandledCount, setChangeError, useCampaignChangeStore } from '../../stores/campaignChangeStore';
-import { streamFromBackend } from '../api/backend';
+import {
+  addHandledCount,
+  setChangeError,
+  useCampaignChangeStore,
+} from '../../stores/campaignChangeStore';
 import { getNowMs } from '../deviceServices';
 import { queryClient } from '../queryClient';
 import { clearOutcomes, writeOutcomes } from './campaignStorage';
-import { BULK_CALL_OPTIONS, getCampaignReference } from './fetchBidPlan';
+import { getCampaignReference } from './fetchBidPlan';
+import { streamCampaignOperation } from './streamCampaignOperation';
 import { getCampaignSyncKey } from './syncCampaigns';
 
 // After one of these the backend may or may not have written. Any other error precedes all writes.
@@ -34,10 +38,13 @@ function sendUpdate({ sellerId, action, changes }: Submission) {
   if (action.type === 'setState') {
     const campaigns = changes.map(({ item }) => getCampaignReference(item));
     const request = { sellerId, campaigns, state: action.state };
-    return streamFromBackend('updateCampaignStates', request, onChunk, BULK_CALL_OPTIONS);
+    return streamCampaignOperation('updateCampaignStates', request, onChunk);
   }
-  const campaigns = changes.map(({ item, bidChanges }) => ({ ...getCampaignReference(item), bidChanges }));
-  return streamFromBackend('updateCampaignBids', { sellerId, campaigns }, onChunk, BULK_CALL_OPTIONS);
+  const campaigns = changes.map(({ item, bidChanges }) => ({
+    ...getCampaignReference(item),
+    bidChanges,
+  }));
+  return streamCampaignOperation('updateCampaignBids', { sellerId, campaigns }, onChunk);
 }
 
 async function fetchResults(submission: Submission): Promise<CampaignResult[]> {

@@ -1,8 +1,8 @@
 import type { ErrorCode } from '../../../core/errors';
 import { getChannels } from '../../stores/accountsStore';
-import { streamFromBackend } from '../api/backend';
 import { SYNC_KEY, queryClient } from '../queryClient';
 import { writeCampaignList } from './campaignStorage';
+import { streamCampaignOperation } from './streamCampaignOperation';
 
 /** The error of each marketplace that could not be fetched, by channel key. */
 export type CampaignSyncErrors = Partial<Record<string, ErrorCode>>;
@@ -27,8 +27,10 @@ export async function syncCampaigns(
 ): Promise<CampaignSyncErrors> {
   const unanswered = new Set(getChannels().filter((channel) => channel.sellerId === sellerId));
   const errorCodes: CampaignSyncErrors = {};
-  await streamFromBackend('streamCampaigns', { sellerId }, async (chunk) => {
-    const channel = [...unanswered].find(({ marketplace }) => marketplace.id === chunk.marketplaceId);
+  await streamCampaignOperation('streamCampaigns', { sellerId }, async (chunk) => {
+    const channel = [...unanswered].find(
+      ({ marketplace }) => marketplace.id === chunk.marketplaceId,
+    );
     if (!channel || signal.aborted) return;
     unanswered.delete(channel);
     if (chunk.ok) await writeCampaignList(channel, chunk.list);
