@@ -81,6 +81,14 @@ module.exports = defineConfig([
   {
     files: ['index.ts', 'App.tsx', 'src/**', 'core/**'],
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'A string outside a Text component crashes on a phone.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         'window',

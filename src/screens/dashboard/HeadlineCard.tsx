@@ -59,7 +59,6 @@ export default function HeadlineCard({
       <Pressable accessible={false} tabIndex={-1} onPress={openExplanation} style={styles.body}>
         <View>
           <View style={styles.ordersRow}>
-            {' '}
             <LabeledFigure
               style={styles.orders}
               label={t('dashboard.orders')}
