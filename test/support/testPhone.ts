@@ -48,8 +48,8 @@ export class TestPhone {
     return this.navigate(nextUrl, {}, editUrl);
   }
 
-  /** Signs in on the simulator's page and allows access. */
-  async giveConsent(sellerId: string, { startParameters, editUrl }: ConsentOptions = {}) {
+  /** Opens the backend's start URL, which leads to the simulator's sign-in form. */
+  async startConsent(sellerId: string, startParameters?: ConsentOptions['startParameters']) {
     const codeVerifier = randomBytes(32).toString('base64url');
     const homeCountry = this.stack.simulator.ledger.accounts.get(sellerId)?.marketplaces[0] ?? 'US';
     const query = new URLSearchParams({
@@ -61,9 +61,16 @@ export class TestPhone {
       code_challenge_method: 'S256',
       ...startParameters,
     });
-    const signInPage = await this.navigate(
-      new URL(`${this.stack.addresses.functionsUrl}/oauth/start?${query}`),
-    );
+    return { ...(await this.openOauthPath(`start?${query}`)), codeVerifier };
+  }
+
+  openOauthPath(pathAndQuery: string) {
+    return this.navigate(new URL(`${this.stack.addresses.functionsUrl}/oauth/${pathAndQuery}`));
+  }
+
+  /** Signs in on the simulator's page and allows access. */
+  async giveConsent(sellerId: string, { startParameters, editUrl }: ConsentOptions = {}) {
+    const { codeVerifier, ...signInPage } = await this.startConsent(sellerId, startParameters);
     const formPath = /action="([^"]+)"/.exec(signInPage.html)?.[1];
     if (!formPath)
       throw new Error(`expected the sign-in form at ${signInPage.url}, got: ${signInPage.html}`);
@@ -100,6 +107,29 @@ export class TestPhone {
     this.sealedTokens.set(sellerId, session.sealedToken);
     await this.openSession(session.customToken);
     return session;
+  }
+
+  /** Starts a session from the stored seals, as the app does at launch. */
+  async resumeSession() {
+    const sealedTokens = [...this.sealedTokens.values()];
+    this.idToken = undefined;
+    const session = await this.callOperation('resumeSession', { sealedTokens });
+    for (const { sellerId, sealedToken } of session.resealedTokens) {
+      this.sealedTokens.set(sellerId, sealedToken);
+    }
+    await this.openSession(session.customToken);
+    return session;
+  }
+
+  /** Keeps the sealed token, so that a test can try it afterwards. */
+  disconnectAccount(sellerId: string) {
+    return this.callOperation('disconnectAccount', {
+      sealedToken: this.sealedTokens.get(sellerId),
+    });
+  }
+
+  refreshAccount(sellerId: string) {
+    return this.callOperation('refreshAccount', { sellerId });
   }
 
   /** `loginSellerId` is the login used on Amazon's page. */
