@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import { getAccountReference } from './accounts';
 
 export type ReportJob<Spec> = {
   /** Identifies what is reported, so that two phones that lack the same range share one job. */
@@ -15,6 +16,8 @@ export type ReportJob<Spec> = {
   requestedAtMs: number | null;
   /** For a queued or running job, the time of its next Amazon call. Else, when it ended. */
   dueAtMs: number;
+  /** Set while an instance makes an Amazon call for the job, so that no other one does. */
+  leasedUntilMs: number | null;
 };
 
 /** One document per queue, so that a sync costs one read. It holds report ids and no figures. */
@@ -22,7 +25,7 @@ export type ReportQueue<Spec> = {
   /** The seller accounts that use the queue. An advertiser account can span several. */
   sellerIds: string[];
   jobs: ReportJob<Spec>[];
-  /** No report is requested before this time, after a 429 or an outage. */
+  /** No new report is requested before this time, after a 429 or an outage. */
   pausedUntilMs: number;
   consecutiveFailureCount: number;
 };
@@ -39,23 +42,43 @@ export async function readReportQueue<Spec>(
 }
 
 /**
- * Runs `mutateQueue` in a transaction, and writes only if it changed the queue. Without an
- * `initialQueue`, a deleted queue stays deleted and the result is undefined.
+ * Runs `mutateQueue` in a transaction, and writes only if it changed the queue. A deleted queue
+ * stays deleted, and the result is then undefined.
  */
 export function updateReportQueue<Spec, Result>(
   firestore: Firestore,
   queueId: string,
   mutateQueue: (queue: ReportQueue<Spec>) => Result,
-  initialQueue?: ReportQueue<Spec>,
 ): Promise<Result | undefined> {
   const reference = getQueuesCollection<Spec>(firestore).doc(queueId);
   return firestore.runTransaction(async (transaction) => {
     const storedQueue = (await transaction.get(reference)).data();
-    const queue = structuredClone(storedQueue ?? initialQueue);
-    if (!queue) return undefined;
+    if (!storedQueue) return undefined;
+    const queue = structuredClone(storedQueue);
     const result = mutateQueue(queue);
     if (!isDeepStrictEqual(queue, storedQueue)) transaction.set(reference, queue);
     return result;
+  });
+}
+
+/** Adds the seller to the queue, which is created if needed. A deleted account joins nothing. */
+export function joinReportQueue(
+  firestore: Firestore,
+  queueId: string,
+  sellerId: string,
+): Promise<void> {
+  const reference = getQueuesCollection(firestore).doc(queueId);
+  return firestore.runTransaction(async (transaction) => {
+    const account = (await transaction.get(getAccountReference(firestore, sellerId))).data();
+    if (!account?.holderIds.length) return;
+    const queue = (await transaction.get(reference)).data();
+    transaction.set(reference, {
+      jobs: [],
+      pausedUntilMs: 0,
+      consecutiveFailureCount: 0,
+      ...queue,
+      sellerIds: [...new Set([...(queue?.sellerIds ?? []), sellerId])],
+    });
   });
 }
 
