@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Request } from 'express';
+import { DateTime } from 'luxon';
 import { ADS_CLIENT } from '../../credentials';
 import { checkAccessToken } from '../auth/grants';
 import { HttpError } from '../httpError';
@@ -17,6 +18,10 @@ export type Profile = {
 
 export function createAdsApiError(status: number, code: string, message: string): HttpError {
   return new HttpError(status, { code, message });
+}
+
+export function getProfileDay(simulator: Simulator, { store }: Profile): string {
+  return DateTime.fromMillis(simulator.getNowMs(), { zone: store.timeZone }).toFormat('yyyy-MM-dd');
 }
 
 export function listProfileCampaigns(

@@ -1,6 +1,46 @@
-import { Router } from 'express';
-import type { Simulator } from '../simulator';
+import { gzipSync } from 'node:zlib';
+import { Router, type Response } from 'express';
+import { stringify } from 'lossless-json';
+import { defineScenarioState, type Simulator } from '../simulator';
 
-export function createAdsReportFiles(_simulator: Simulator): Router {
-  return Router();
+const PART_ROW_COUNT = 2000;
+const URL_LIFETIME_MS = 2 * 60_000;
+
+const getPartsByReportId = defineScenarioState(() => new Map<string, Buffer[]>());
+
+export function storeReportFile(simulator: Simulator, reportId: string, rows: object[]): void {
+  const partCount = Math.max(1, Math.ceil(rows.length / PART_ROW_COUNT));
+  const parts = Array.from({ length: partCount }, (_, index) =>
+    gzipSync(stringify(rows.slice(index * PART_ROW_COUNT, (index + 1) * PART_ROW_COUNT)) ?? ''),
+  );
+  getPartsByReportId(simulator).set(reportId, parts);
+}
+
+/** Each call signs new URLs. */
+export function listReportParts(simulator: Simulator, reportId: string) {
+  const expiresAtMs = simulator.getNowMs() + URL_LIFETIME_MS;
+  return getPartsByReportId(simulator)
+    .get(reportId)
+    ?.map((part, index) => ({
+      url: `${simulator.url}/files/ads/${reportId}/${index}?expires=${expiresAtMs}`,
+      sizeInBytes: part.length,
+      urlExpirationDateTime: new Date(expiresAtMs).toISOString(),
+    }));
+}
+
+function sendStorageError(response: Response, status: number, code: string): void {
+  response.status(status).type('xml').send(`<Error><Code>${code}</Code></Error>`);
+}
+
+export function createAdsReportFiles(simulator: Simulator): Router {
+  return Router().get('/ads/:reportId/:partIndex', (request, response) => {
+    const { reportId, partIndex } = request.params;
+    const part = getPartsByReportId(simulator).get(reportId)?.[Number(partIndex)];
+    const isSignatureValid = simulator.getNowMs() <= Number(request.query.expires);
+
+    if (request.get('Authorization')) sendStorageError(response, 400, 'InvalidArgument');
+    else if (!isSignatureValid) sendStorageError(response, 403, 'AccessDenied');
+    else if (!part) sendStorageError(response, 404, 'NoSuchKey');
+    else response.type('application/octet-stream').send(part);
+  });
 }

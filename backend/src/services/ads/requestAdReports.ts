@@ -1,0 +1,92 @@
+import type { RequestOf, ResponseOf } from '../../../../core/contracts/operations';
+import { countDays } from '../../../../core/days';
+import type { BackendContext } from '../../context';
+import { readReportQueue } from '../../db/reportQueues';
+import type { AccountCaller } from '../accounts/accountAccess';
+import { advanceReportQueue } from '../reports/advanceReportQueue';
+import { enqueueReports, isJobPending } from '../reports/enqueueReports';
+import { requireAdsAccess } from './adsAccess';
+import { listAdsQueues, type AdsQueue } from './adsQueue';
+import {
+  isCollected,
+  listReportRequests,
+  planAdReports,
+  type PlannedReport,
+  type ReportDemand,
+} from './planAdReports';
+import { isRecentReport, resolveReportRange, type AdsReportSpec } from './reportSpecs';
+
+const HISTORY_DAY_COUNT = 730;
+/** Fewer failed calls in a row pass within seconds, and are not worth a notice. */
+const DELAY_FAILURE_COUNT = 3;
+
+type Request = RequestOf<'requestAdReports'>;
+
+async function advanceAdsQueue(
+  context: BackendContext,
+  { queueId, profiles, driver }: AdsQueue,
+  { sellerId, tableName, marketplaces }: Request,
+) {
+  const demand: ReportDemand = {
+    tableName,
+    nowMs: context.getNowMs(),
+    marketplaces: profiles.flatMap(({ marketplaceId, timeZone }) => {
+      const marketplace = marketplaces.find(
+        (candidate) => candidate.marketplaceId === marketplaceId,
+      );
+      return marketplace ? { ...marketplace, timeZone } : [];
+    }),
+  };
+  if (demand.marketplaces.length === 0) return null;
+
+  const queue = await readReportQueue<AdsReportSpec>(context.firestore, queueId);
+  const requests = listReportRequests(demand, queue?.jobs ?? [], context.adsRefreshIntervalMs);
+  await enqueueReports(context, { queueId, sellerId }, requests);
+  const progress = await advanceReportQueue(context, queueId, driver);
+
+  const reports = planAdReports(demand, progress.jobs);
+  return {
+    readyReportIds: reports.flatMap(({ job }) =>
+      job?.status === 'ready' && job.reportId && !isCollected(demand, job) ? job.reportId : [],
+    ),
+    // A report without a job is half of one that has just proved too large.
+    pendingReports: reports.filter(({ job }) => !job || isJobPending(job)),
+    hasFailedReport: reports.some(({ job }) => job?.status === 'failed'),
+    isDelayed: progress.consecutiveFailureCount >= DELAY_FAILURE_COUNT,
+    nextDueAtMs: progress.nextDueAtMs ?? demand.nowMs,
+  };
+}
+
+function calculateImportPercent(pendingReports: PlannedReport[], nowMs: number): number | null {
+  if (pendingReports.every(({ spec }) => isRecentReport(spec))) return null;
+  const pendingDayCount = pendingReports
+    .flatMap(({ spec }) => resolveReportRange(spec, nowMs) ?? [])
+    .reduce((sum, range) => sum + countDays(range), 0);
+  return Math.max(0, Math.floor(100 * (1 - pendingDayCount / HISTORY_DAY_COUNT)));
+}
+
+export async function requestAdReports(
+  context: BackendContext,
+  caller: AccountCaller,
+  request: Request,
+): Promise<ResponseOf<'requestAdReports'>> {
+  const queues = listAdsQueues(await requireAdsAccess(context, caller));
+  const results = await Promise.all(
+    queues.map((queue) => advanceAdsQueue(context, queue, request)),
+  );
+  const states = results.filter((state) => state !== null);
+  const pendingStates = states.filter(({ pendingReports }) => pendingReports.length > 0);
+  const nowMs = context.getNowMs();
+  const delaysMs = pendingStates.map(({ nextDueAtMs }) => Math.max(0, nextDueAtMs - nowMs));
+
+  return {
+    readyReportIds: states.flatMap(({ readyReportIds }) => readyReportIds),
+    importPercent: calculateImportPercent(
+      states.flatMap(({ pendingReports }) => pendingReports),
+      nowMs,
+    ),
+    isDelayed: pendingStates.some(({ isDelayed }) => isDelayed),
+    hasFailedReport: states.some(({ hasFailedReport }) => hasFailedReport),
+    nextCheckInMs: delaysMs.length > 0 ? Math.min(...delaysMs) : null,
+  };
+}
