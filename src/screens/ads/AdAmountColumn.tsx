@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { AdSummary } from '../../../core/adSummary';
+import FittedFigure from '../../components/FittedFigure';
+import ThemedText from '../../components/ThemedText';
+import { formatAmount } from '../../i18n/figures';
+import { getNetColor } from './getNetColor';
+
+type AdAmountColumnProps = { name: 'spend' | 'net'; currencyLines: AdSummary['currencyLines'] };
+
+/** One amount per currency under one label, which a screen reader repeats for each. */
+export default function AdAmountColumn({ name, currencyLines }: AdAmountColumnProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.column}>
+      <ThemedText aria-hidden variant="caption" color="textMuted" style={styles.label}>
+        {t(`ads.${name}`)}
+      </ThemedText>
+      {currencyLines.map(({ currency, ...amounts }) => {
+        const amountMinor = amounts[`${name}Minor`];
+        const value = formatAmount(amountMinor, currency);
+        return (
+          <View
+            key={currency}
+            accessible
+            role="group"
+            aria-label={t('common.labeledFigure', {
+              label: t(`ads.${name}In`, { currency }),
+              value: amountMinor === null ? t('common.unknownFigure') : value,
+            })}
+            style={styles.line}
+          >
+            <FittedFigure
+              value={value}
+              align="right"
+              variant={currencyLines.length > 1 ? 'heading' : 'title'}
+              color={name === 'net' ? getNetColor(amountMinor) : 'text'}
+              testID={`headline-${name}-${currency}`}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 3 },
+  label: { textAlign: 'right' },
+  // Figures shrink to different sizes, and the two columns' lines must still align.
+  line: { minHeight: 24, justifyContent: 'center' },
+});

@@ -1,0 +1,74 @@
+import { t } from 'i18next';
+import { StyleSheet, View } from 'react-native';
+import { getShortenedRange, type AdSummary, type ChannelAdTotal } from '../../../core/adSummary';
+import ThemedText from '../../components/ThemedText';
+import { formatDayRange } from '../../i18n/dates';
+import { joinChannelNames } from '../../i18n/names';
+import { gaps } from '../../theme';
+
+function formatShortenedRange(total: ChannelAdTotal): string | null {
+  const range = getShortenedRange(total, total.range);
+  return range && formatDayRange(range);
+}
+
+function listGapNotes({ channels, currencyLines, adOrderCount }: AdSummary): string[] {
+  if (currencyLines.every(({ spendMinor }) => spendMinor === null))
+    return [t('ads.notes.allMissing')];
+
+  const connected = channels.filter(({ connection }) => connection !== 'notConnected');
+  const groups = [
+    { key: 'notConnected', items: channels.filter((total) => !connected.includes(total)) },
+    { key: 'missing', items: connected.filter(({ spendMinor }) => spendMinor === null) },
+    {
+      key: 'ordersMissing',
+      items: connected.filter(
+        (total) =>
+          adOrderCount !== null && total.spendMinor !== null && total.adOrderCount === null,
+      ),
+    },
+  ] as const;
+  const shortenedRanges = new Set(channels.flatMap((total) => formatShortenedRange(total) ?? []));
+
+  return [
+    ...groups
+      .filter(({ items }) => items.length > 0)
+      .map(({ key, items }) => t(`ads.notes.${key}`, { names: joinChannelNames(items) })),
+    ...[...shortenedRanges].map((dates) =>
+      t('ads.notes.covered', {
+        names: joinChannelNames(channels.filter((total) => formatShortenedRange(total) === dates)),
+        dates,
+      }),
+    ),
+  ];
+}
+
+type AdTotalsNotesProps = {
+  summary: AdSummary;
+  /** The formatted time of the last report, if that is older than the spend. */
+  reportTime: string | null;
+};
+
+/** Which marketplaces and days the ad totals lack, and which figures can still change. */
+export default function AdTotalsNotes({ summary, reportTime }: AdTotalsNotesProps) {
+  const gapNotes = listGapNotes(summary);
+  if (gapNotes.length === 0 && !summary.isPartial) return null;
+
+  return (
+    <View testID="ad-notes" style={styles.notes}>
+      {gapNotes.map((note) => (
+        <ThemedText key={note} variant="caption" color="warning">
+          {note}
+        </ThemedText>
+      ))}
+      {summary.isPartial && (
+        <ThemedText variant="caption" color="textMuted">
+          {reportTime === null
+            ? t('ads.notes.partial')
+            : t('ads.notes.partialSince', { time: reportTime })}
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { gap: gaps.tight } });
