@@ -80,6 +80,8 @@ export class AppDriver {
   }
 
   async waitForAdsImport(): Promise<void> {
+    await expect(this.page.getByTestId('ads-as-of')).toContainText('As of');
+    await expect(this.page.getByTestId('ads-import-campaigns')).toBeHidden();
     await this.waitForIdle();
   }
 
