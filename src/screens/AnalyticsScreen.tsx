@@ -1,18 +1,50 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChoiceChips from '../components/ChoiceChips';
-import { ANALYTICS_TABS, useAnalyticsViewStore } from '../stores/analyticsViewStore';
+import { useIsPro } from '../hooks/useIsPro';
+import {
+  ANALYTICS_TABS,
+  isPaidTab,
+  useAnalyticsViewStore,
+  type AnalyticsTab,
+} from '../stores/analyticsViewStore';
 import { gaps } from '../theme';
+import CompareTab from './analytics/CompareTab';
+import EfficiencyTab from './analytics/EfficiencyTab';
+import GrowthTab from './analytics/GrowthTab';
+import LockedTab from './analytics/LockedTab';
+import MonthlyTab from './analytics/MonthlyTab';
+import NetSalesTab from './analytics/NetSalesTab';
+import OrganicTab from './analytics/OrganicTab';
 import ReturnsTab from './analytics/ReturnsTab';
+import SalesChartTab from './analytics/SalesChartTab';
 import PeriodPicker from './period/PeriodPicker';
+
+const TAB_COMPONENTS = {
+  sales: SalesChartTab,
+  monthly: MonthlyTab,
+  growth: GrowthTab,
+  compare: CompareTab,
+  returns: ReturnsTab,
+  net: NetSalesTab,
+  organic: OrganicTab,
+  efficiency: EfficiencyTab,
+};
+
+/** These always show thirteen months, so no period applies. */
+const MONTHLY_HISTORY_TABS: AnalyticsTab[] = ['monthly', 'net'];
 
 export default function AnalyticsScreen() {
   const { t } = useTranslation();
+  const isPro = useIsPro();
   const activeTab = useAnalyticsViewStore((state) => state.activeTab);
+  const ActiveTab = TAB_COMPONENTS[activeTab];
+  const isLocked = isPaidTab(activeTab) && !isPro;
 
   const choices = ANALYTICS_TABS.map((value) => ({
     value,
     label: t(`analytics.tabs.${value}`),
+    icon: isPaidTab(value) && !isPro ? ('lock-outline' as const) : undefined,
     testID: `analytics-${value}`,
   }));
 
@@ -20,19 +52,20 @@ export default function AnalyticsScreen() {
     <View style={styles.screen}>
       <View style={styles.controls}>
         <ChoiceChips
+          appearance="underline"
           accessibilityLabel={t('analytics.tabsLabel')}
           choices={choices}
           selectedValue={activeTab}
           onSelect={(tab) => useAnalyticsViewStore.setState({ activeTab: tab })}
         />
-        <PeriodPicker />
+        {!isLocked && !MONTHLY_HISTORY_TABS.includes(activeTab) && <PeriodPicker />}
       </View>
-      {activeTab === 'returns' && <ReturnsTab />}
+      {isLocked ? <LockedTab tab={activeTab} /> : <ActiveTab />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  controls: { gap: gaps.medium, paddingHorizontal: gaps.page },
+  controls: { gap: gaps.medium, paddingHorizontal: gaps.page, paddingBottom: gaps.tight },
 });

@@ -1,18 +1,33 @@
 import { create } from 'zustand';
 
+const PAID_TABS = ['net', 'organic', 'efficiency'] as const;
+export type PaidTab = (typeof PAID_TABS)[number];
+
 export const ANALYTICS_TABS = [
   'sales',
   'monthly',
   'growth',
   'compare',
   'returns',
-  'net',
-  'organic',
-  'efficiency',
+  ...PAID_TABS,
 ] as const;
 export type AnalyticsTab = (typeof ANALYTICS_TABS)[number];
 
-/** Keeps the seller's place while another shell tab is open. */
-export const useAnalyticsViewStore = create<{ activeTab: AnalyticsTab }>(() => ({
+export function isPaidTab(tab: AnalyticsTab): tab is PaidTab {
+  return PAID_TABS.some((paidTab) => paidTab === tab);
+}
+
+export type ChartMeasure = 'sales' | 'units';
+
+type AnalyticsView = {
+  activeTab: AnalyticsTab;
+  granularity: 'day' | 'week';
+  measure: ChartMeasure;
+};
+
+/** Keeps the selected view while another shell tab is open. */
+export const useAnalyticsViewStore = create<AnalyticsView>(() => ({
   activeTab: 'sales',
+  granularity: 'day',
+  measure: 'sales',
 }));

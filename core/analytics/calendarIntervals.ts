@@ -1,0 +1,44 @@
+import type { Channel } from '../channels';
+import {
+  addDays,
+  getLaterDay,
+  getMonthRange,
+  getWeekRange,
+  type Day,
+  type DayRange,
+} from '../days';
+
+export const HISTORY_MONTH_COUNT = 13;
+
+export type Granularity = 'day' | 'week' | 'month';
+
+/** `clipped` is a week that the period cuts short. `incomplete` lacks a marketplace or days. */
+export type IntervalStatus = 'final' | 'unfinished' | 'clipped' | 'incomplete';
+
+const INTERVAL_GETTERS: Record<Granularity, (day: Day) => DayRange> = {
+  day: (day) => ({ start: day, end: day }),
+  week: getWeekRange,
+  month: getMonthRange,
+};
+
+/** The whole calendar days, weeks or months that overlap `range`. */
+export function listCalendarIntervals(range: DayRange, granularity: Granularity): DayRange[] {
+  const intervals: DayRange[] = [];
+  let day = range.start;
+  while (day <= range.end) {
+    const interval = INTERVAL_GETTERS[granularity](day);
+    intervals.push(interval);
+    day = addDays(interval.end, 1);
+  }
+  return intervals;
+}
+
+/** The current month so far and the twelve before it. `items` must not be empty. */
+export function getMonthlyHistoryRange(items: { channel: Channel }[]): DayRange {
+  const latestToday = items.map(({ channel }) => channel.today).reduce(getLaterDay);
+  return { start: getMonthRange(latestToday, 1 - HISTORY_MONTH_COUNT).start, end: latestToday };
+}
+
+export function isUnfinished(range: DayRange, items: { channel: Channel }[]): boolean {
+  return items.some(({ channel }) => range.end >= channel.today);
+}

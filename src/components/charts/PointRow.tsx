@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { gaps } from '../../theme';
+import ThemedText from '../ThemedText';
+import ToneTag from '../ToneTag';
+
+export type PointDescription = {
+  dates: string;
+  value: string;
+  details: string[];
+  /** Why the value is not final. */
+  caveat?: string;
+  isNegative?: boolean;
+};
+
+/** One point's exact figures. */
+export default function PointRow({ dates, value, details, caveat, isNegative }: PointDescription) {
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.line}>
+        <ThemedText variant="label" testID="point-dates">
+          {dates}
+        </ThemedText>
+        {caveat ? <ToneTag label={caveat} /> : null}
+      </View>
+      <ThemedText variant="heading" color={isNegative ? 'error' : 'amount'} testID="point-value">
+        {value}
+      </ThemedText>
+      <ThemedText variant="caption" color="textMuted">
+        {details.join('\n')}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: gaps.small,
+    minHeight: 20,
+  },
+});

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import type { Figure } from '../../../core/metrics';
+import { defineStyles, radii, usePalette, type ColorName } from '../../theme';
+
+type ShareBarProps = {
+  /** A fraction of the bar's width. An unknown share leaves the track empty. */
+  share: Figure;
+  color?: ColorName;
+  /** Fills the rest of the bar, where that is a quantity of its own. */
+  remainderColor?: ColorName;
+  height?: number;
+};
+
+/** A horizontal bar. The figures beside it are its text equivalent. */
+export default function ShareBar({
+  share,
+  color = 'primary',
+  remainderColor,
+  height = 8,
+}: ShareBarProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View aria-hidden style={[styles.track, { height }]}>
+      {share !== null && (
+        <Svg width="100%" height={height}>
+          {remainderColor && <Rect width="100%" height={height} fill={palette[remainderColor]} />}
+          <Rect width={`${100 * Math.max(0, share)}%`} height={height} fill={palette[color]} />
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  track: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: palette.neutralFill },
+}));

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { calculateEfficiency, sumChannelAds } from '../../../core/analytics/adAnalytics';
+import LabeledFigure from '../../components/LabeledFigure';
+import SurfaceCard from '../../components/SurfaceCard';
+import ToneTag from '../../components/ToneTag';
+import { useAnalyticsSummary, type AnalyticsChannel } from '../../hooks/useAnalyticsSummary';
+import { usePeriod } from '../../hooks/usePeriod';
+import { formatAmount, formatCount, formatDecimal, formatRatio } from '../../i18n/figures';
+import type { TextVariant } from '../../theme';
+import AdsStatusNotices from '../ads/AdsStatusNotices';
+import AdCoverageNotes from './AdCoverageNotes';
+import AnalyticsList from './AnalyticsList';
+import { useCardStyles } from './cardStyles';
+import ChannelHeader from './ChannelHeader';
+import PeriodNote from './PeriodNote';
+
+function EfficiencyCard({ item }: { item: AnalyticsChannel }) {
+  const { t } = useTranslation();
+  const styles = useCardStyles();
+  const { countryCode, currency } = item.channel.marketplace;
+  const total = sumChannelAds(item, item.range);
+  const efficiency = calculateEfficiency(total);
+  const isReported = total.reportedSpendMinor !== null;
+  const unreportedReason = item.ads.connection === 'notConnected' ? 'notConnected' : 'notReported';
+  const values = {
+    acos: formatRatio(efficiency.acos),
+    roas: formatDecimal(efficiency.roas, 2),
+    conversion: formatRatio(efficiency.conversion),
+    ctr: formatRatio(efficiency.ctr, 2),
+    cpc: formatAmount(efficiency.cpcMinor, currency),
+    clicks: formatCount(total.clickCount),
+    spend: formatAmount(total.reportedSpendMinor, currency),
+    adSales: formatAmount(total.adSalesMinor, currency),
+    adOrders: formatCount(total.adOrderCount),
+  };
+
+  const renderRow = (names: (keyof typeof values)[], variant: TextVariant) => (
+    <View style={styles.columns}>
+      {names.map((name) => (
+        <LabeledFigure
+          key={name}
+          label={t(`analytics.efficiency.${name}`)}
+          value={values[name]}
+          variant={variant}
+          testID={`efficiency-${name}`}
+          style={styles.column}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <SurfaceCard testID={`efficiency-card-${countryCode}`}>
+      <ChannelHeader channel={item.channel}>
+        {!isReported && <ToneTag label={t(`analytics.ads.${unreportedReason}`)} />}
+      </ChannelHeader>
+      {renderRow(['acos', 'roas', 'conversion'], 'title')}
+      {renderRow(['ctr', 'cpc', 'clicks'], 'title')}
+      {isReported && (
+        <View style={styles.section}>
+          {renderRow(['spend', 'adSales', 'adOrders'], 'strong')}
+          <AdCoverageNotes totals={[total]} />
+        </View>
+      )}
+    </SurfaceCard>
+  );
+}
+
+export default function EfficiencyTab() {
+  const { t } = useTranslation();
+  const source = useAnalyticsSummary(usePeriod());
+  const channels = source.groups.flatMap(({ items }) => items);
+  return (
+    <AnalyticsList
+      source={source}
+      items={channels}
+      header={
+        <>
+          <AdsStatusNotices />
+          <PeriodNote channels={channels} text={t('analytics.efficiency.intro')} />
+        </>
+      }
+      renderCard={(item) => <EfficiencyCard item={item} />}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listNetPoints } from '../../../core/analytics/adAnalytics';
+import { sumKnownFigures } from '../../../core/metrics';
+import TimeChart from '../../components/charts/TimeChart';
+import SurfaceCard from '../../components/SurfaceCard';
+import { useMonthlyHistorySummary, type AnalyticsGroup } from '../../hooks/useAnalyticsSummary';
+import { formatAmount } from '../../i18n/figures';
+import AdsStatusNotices from '../ads/AdsStatusNotices';
+import AnalyticsList from './AnalyticsList';
+import CardNote from './CardNote';
+import { createNetSeries } from './chartSeries';
+import TotalHeader from './TotalHeader';
+
+function NetSalesCard({ group: { currency, items: channels } }: { group: AnalyticsGroup }) {
+  const { t } = useTranslation();
+  const series = useMemo(
+    () => createNetSeries(listNetPoints(channels), currency),
+    [channels, currency],
+  );
+  const netMinor = sumKnownFigures(series.items.map((point) => point.netMinor));
+  const incompleteCount = series.items.filter(({ status }) => status === 'incomplete').length;
+  const title = t('analytics.net.title', { currency });
+
+  return (
+    <SurfaceCard testID={`net-card-${currency}`}>
+      <TotalHeader
+        title={title}
+        value={formatAmount(netMinor, currency)}
+        color={(netMinor ?? 0) < 0 ? 'error' : 'amount'}
+        dates={t('analytics.monthlyHistory')}
+        channels={channels}
+      />
+      {netMinor === null ? (
+        <CardNote isWarning text={t('analytics.net.spendUnknown')} />
+      ) : (
+        <>
+          {incompleteCount > 0 && (
+            <CardNote
+              isWarning
+              text={t('analytics.net.incompleteMonths', { count: incompleteCount })}
+            />
+          )}
+          <TimeChart title={title} series={series} />
+        </>
+      )}
+    </SurfaceCard>
+  );
+}
+
+export default function NetSalesTab() {
+  const source = useMonthlyHistorySummary();
+  return (
+    <AnalyticsList
+      source={source}
+      items={source.groups}
+      header={<AdsStatusNotices />}
+      renderCard={(group) => <NetSalesCard group={group} />}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { t } from 'i18next';
+import type { NetPoint } from '../../../core/analytics/adAnalytics';
+import type { Granularity, IntervalStatus } from '../../../core/analytics/calendarIntervals';
+import type { SalesPoint } from '../../../core/analytics/salesTimeline';
+import { countDays, type DayRange } from '../../../core/days';
+import type { Figure } from '../../../core/metrics';
+import { convertToMajor, type Currency } from '../../../core/money';
+import type { PointStyle } from '../../components/charts/chartGeometry';
+import type { ChartSeries } from '../../components/charts/TimeChart';
+import { formatDay, formatDayRange } from '../../i18n/dates';
+import { formatAmount, formatCount, formatOrderCount } from '../../i18n/figures';
+import { joinChannelNames } from '../../i18n/names';
+import type { ChartMeasure } from '../../stores/analyticsViewStore';
+
+// On a longer axis, labels name the month and year instead of the day.
+const MAX_DAY_LABELLED_DAY_COUNT = 200;
+
+type SalesSeriesOptions = {
+  currency: Currency;
+  measure: ChartMeasure;
+  granularity: Granularity;
+  periodRange: DayRange;
+};
+
+function describeStatus(status: IntervalStatus, figure: Figure): string | undefined {
+  if (figure === null) return t('analytics.chart.unknown');
+  return status === 'final' ? undefined : t(`analytics.chart.statuses.${status}`);
+}
+
+function getPointStyle(status: IntervalStatus): PointStyle {
+  return status === 'final' ? 'final' : 'provisional';
+}
+
+function getAxisAmount(amountMinor: Figure, currency: Currency): Figure {
+  return amountMinor === null ? null : convertToMajor(amountMinor, currency);
+}
+
+export function createSalesSeries(
+  items: SalesPoint[],
+  { currency, measure, granularity, periodRange }: SalesSeriesOptions,
+): ChartSeries<SalesPoint> {
+  const isMonthly = granularity === 'month';
+  const dayStyle = countDays(periodRange) > MAX_DAY_LABELLED_DAY_COUNT ? 'monthAndYear' : 'short';
+  return {
+    items,
+    getPoint: ({ range, status, salesMinor, unitCount }) => ({
+      value: measure === 'sales' ? getAxisAmount(salesMinor, currency) : unitCount,
+      style: range.end < periodRange.start ? 'context' : getPointStyle(status),
+    }),
+    getTimeLabel: ({ range }) => formatDay(range.start, isMonthly ? 'month' : dayStyle),
+    describeItem: ({ range, status, salesMinor, unitCount, orderCount }) => {
+      const sales = formatAmount(salesMinor, currency);
+      const units = t('analytics.unitCount', {
+        count: unitCount ?? 0,
+        formattedCount: formatCount(unitCount),
+      });
+      return {
+        dates: isMonthly ? formatDay(range.start, 'monthAndYear') : formatDayRange(range),
+        value: measure === 'sales' ? sales : units,
+        details: [`${formatOrderCount(orderCount)} · ${measure === 'sales' ? units : sales}`],
+        caveat: describeStatus(status, salesMinor),
+      };
+    },
+  };
+}
+
+function describeNetGaps({ status, netMinor, range, missingChannels }: NetPoint): string[] {
+  if (status !== 'incomplete' || netMinor === null) return [];
+  const names = joinChannelNames(missingChannels);
+  return [formatDayRange(range), ...(names ? [t('dashboard.missing', { names })] : [])];
+}
+
+export function createNetSeries(items: NetPoint[], currency: Currency): ChartSeries<NetPoint> {
+  return {
+    items,
+    getPoint: ({ netMinor, status }) => ({
+      value: getAxisAmount(netMinor, currency),
+      style: getPointStyle(status),
+    }),
+    getTimeLabel: ({ month }) => formatDay(month.start, 'month'),
+    describeItem: (point) => ({
+      dates: formatDay(point.month.start, 'monthAndYear'),
+      value: formatAmount(point.netMinor, currency),
+      isNegative: (point.netMinor ?? 0) < 0,
+      details: [
+        t('analytics.net.detail', {
+          sales: formatAmount(point.salesMinor, currency),
+          spend: formatAmount(point.spendMinor, currency),
+        }),
+        ...describeNetGaps(point),
+      ],
+      caveat: describeStatus(point.status, point.netMinor),
+    }),
+  };
+}
