@@ -29,6 +29,11 @@ function saveStanding(standing: Standing): void {
   useLeaderboardStore.setState({ standing: { ...standing, fetchedAtMs: getNowMs() } });
 }
 
+function isScoreSent({ periodKey, salesBucketUsd }: MonthlyScore): boolean {
+  const entry = useLeaderboardStore.getState().standing?.entry;
+  return entry?.periodKey === periodKey && entry.salesBucketUsd === salesBucketUsd;
+}
+
 export function joinLeaderboard(entry: LeaderboardEntry): Promise<'joined' | 'handle_taken'> {
   return runLeaderboardCall(async () => {
     const wasOptedIn = useLeaderboardStore.getState().isOptedIn;
@@ -52,8 +57,12 @@ export function leaveLeaderboard(): Promise<void> {
 
 /** Sends `score` and stores the resulting rank. It sends nothing unless the seller has opted in. */
 export function syncStanding(score: MonthlyScore): Promise<void> {
+  const initialStanding = useLeaderboardStore.getState().standing;
   return runLeaderboardCall(async () => {
-    if (!useLeaderboardStore.getState().isOptedIn) return;
+    const { isOptedIn, standing: storedStanding } = useLeaderboardStore.getState();
+    const wasRankedWhileQueued = storedStanding !== initialStanding && isScoreSent(score);
+    if (!isOptedIn || wasRankedWhileQueued) return;
+
     const { standing } = await callBackend('rankLeaderboard', score);
     if (standing) return saveStanding(standing);
     useLeaderboardStore.setState((state) => ({
@@ -72,9 +81,5 @@ export async function syncChangedScore(): Promise<void> {
     })),
   );
   const score = calculateMonthlyScore(channelSales);
-  if (!score) return;
-  const sentEntry = useLeaderboardStore.getState().standing?.entry;
-  if (sentEntry?.periodKey === score.periodKey && sentEntry.salesBucketUsd === score.salesBucketUsd)
-    return;
-  await syncStanding(score);
+  if (score && !isScoreSent(score)) await syncStanding(score);
 }
