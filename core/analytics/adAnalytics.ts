@@ -1,6 +1,5 @@
-import { sumAds, type AdTotal, type ChannelAds } from '../adSummary';
-import type { Channel } from '../channels';
-import { getEarlierDay, mergeRanges, type DayRange } from '../days';
+import { findChannelAds, getShortenedRange, sumAds, type AdTotal, type ChannelAdTotal, type ChannelAds } from '../adSummary';
+import { getEarlierDay, type DayRange } from '../days';
 import {
   calculateAcos,
   calculateConversion,
@@ -8,6 +7,7 @@ import {
   calculateCtr,
   calculateOrganicSales,
   calculateRoas,
+  sumCompleteFigures,
   sumKnownFigures,
   type Figure,
 } from '../metrics';
@@ -22,17 +22,12 @@ import { calculateShare } from './shares';
 
 export type AdvertisedSales = ChannelSales & { ads: ChannelAds };
 
-/** `range` is the range that was asked for. */
-export type ChannelAdTotal = AdTotal & { channel: Channel; range: DayRange };
-
 export type NetPoint = {
   month: DayRange;
-  /** The days that the figures cover. */
-  range: DayRange;
+  totals: ChannelAdTotal[];
   salesMinor: Figure;
   spendMinor: Figure;
   netMinor: Figure;
-  missingChannels: ChannelAdTotal[];
   status: IntervalStatus;
 };
 
@@ -41,17 +36,13 @@ export function attachAds<Sales extends ChannelSales>(
   channelAds: ChannelAds[],
 ): (Sales & AdvertisedSales)[] {
   return channelSales.flatMap((sales) => {
-    const ads = channelAds.find(({ channel }) => channel.key === sales.channel.key);
+    const ads = findChannelAds(channelAds, sales.channel);
     return ads ? { ...sales, ads } : [];
   });
 }
 
 export function sumChannelAds(sales: AdvertisedSales, range: DayRange): ChannelAdTotal {
-  return { ...sumAds(sales.ads, sales, range), channel: sales.channel, range };
-}
-
-export function isFullyCovered({ coveredRange, range }: ChannelAdTotal): boolean {
-  return coveredRange?.start === range.start && coveredRange.end === range.end;
+  return { ...sales.ads, ...sumAds(sales.ads, sales, range), range };
 }
 
 function sumNetMonth(channels: AdvertisedSales[], month: DayRange): NetPoint {
@@ -60,23 +51,22 @@ function sumNetMonth(channels: AdvertisedSales[], month: DayRange): NetPoint {
     .map((sales) =>
       sumChannelAds(sales, { ...month, end: getEarlierDay(month.end, sales.channel.today) }),
     );
-  // Sales count only where the spend is known too, so that the three figures add up.
-  const knownTotals = totals.filter(({ netMinor }) => netMinor !== null);
-  const coveredRanges = knownTotals.flatMap(({ coveredRange }) => coveredRange ?? []);
+  // As on the Dashboard, NET is unknown until it is known for every channel.
+  const netMinor = sumCompleteFigures(totals.map((total) => total.netMinor));
 
   function getStatus(): IntervalStatus {
-    if (knownTotals.length < totals.length || !totals.every(isFullyCovered)) return 'incomplete';
+    const isShortened = totals.some((total) => getShortenedRange(total, total.range));
+    if (netMinor === null || isShortened) return 'incomplete';
     if (isUnfinished(month, channels)) return 'unfinished';
-    return totals.some(({ isPartial }) => isPartial) ? 'incomplete' : 'final';
+    return totals.some(({ isPartial }) => isPartial) ? 'unsettled' : 'final';
   }
 
   return {
     month,
-    range: coveredRanges.length > 0 ? coveredRanges.reduce(mergeRanges) : month,
-    salesMinor: sumKnownFigures(knownTotals.map((total) => total.coveredSalesMinor)),
-    spendMinor: sumKnownFigures(knownTotals.map((total) => total.spendMinor)),
-    netMinor: sumKnownFigures(knownTotals.map((total) => total.netMinor)),
-    missingChannels: totals.filter(({ netMinor }) => netMinor === null),
+    totals,
+    salesMinor: sumCompleteFigures(totals.map((total) => total.coveredSalesMinor)),
+    spendMinor: sumCompleteFigures(totals.map((total) => total.spendMinor)),
+    netMinor,
     status: getStatus(),
   };
 }

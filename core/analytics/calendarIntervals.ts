@@ -12,8 +12,16 @@ export const HISTORY_MONTH_COUNT = 13;
 
 export type Granularity = 'day' | 'week' | 'month';
 
-/** `clipped` is a week that the period cuts short. `incomplete` lacks a marketplace or days. */
-export type IntervalStatus = 'final' | 'unfinished' | 'clipped' | 'incomplete';
+export type IntervalStatus =
+  | 'final'
+  /** It includes today. */
+  | 'unfinished'
+  /** The period covers only part of it. */
+  | 'clipped'
+  /** It has ended, but its ad spend is not final. */
+  | 'unsettled'
+  /** It lacks a marketplace or days. */
+  | 'incomplete';
 
 const INTERVAL_GETTERS: Record<Granularity, (day: Day) => DayRange> = {
   day: (day) => ({ start: day, end: day }),

@@ -21,8 +21,7 @@ export type AnalyticsSummary = ReturnType<typeof useAnalyticsSummary>;
 const YEAR_PERIOD_NAMES: Period['name'][] = ['thisYear', 'lastYear'];
 
 /** The Dashboard's summary of `period`, and its channels grouped by currency. */
-export function useAnalyticsSummary(period: Period, { includesPriorPeriod = false } = {}) {
-  const scope = getHistoryScope(period);
+export function useAnalyticsSummary(period: Period, { scope = getHistoryScope(period), includesPriorPeriod = false } = {}) {
   const needsAllSales = includesPriorPeriod && YEAR_PERIOD_NAMES.includes(period.name);
   const sales = useChannelSeries(salesTable, needsAllSales ? 'all' : scope);
   const { channelAds, isLoading: areAdsLoading } = useChannelAds(scope);
@@ -50,5 +49,6 @@ export function useMonthlyHistorySummary(): AnalyticsSummary {
     const range = getMonthlyHistoryRange(channels.map((channel) => ({ channel })));
     return { name: 'custom', range };
   }, [channels]);
-  return useAnalyticsSummary(period);
+  // Thirteen months never reach back further than last year.
+  return useAnalyticsSummary(period, { scope: 'recent' });
 }

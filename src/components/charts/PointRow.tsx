@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { gaps } from '../../theme';
+import { gaps, type ColorName } from '../../theme';
 import ThemedText from '../ThemedText';
 import ToneTag from '../ToneTag';
 
@@ -9,11 +9,11 @@ export type PointDescription = {
   details: string[];
   /** Why the value is not final. */
   caveat?: string;
-  isNegative?: boolean;
+  valueColor?: ColorName;
 };
 
 /** One point's exact figures. */
-export default function PointRow({ dates, value, details, caveat, isNegative }: PointDescription) {
+export default function PointRow({ dates, value, details, caveat, valueColor = 'amount' }: PointDescription) {
   return (
     <View accessible style={styles.row}>
       <View style={styles.line}>
@@ -22,7 +22,7 @@ export default function PointRow({ dates, value, details, caveat, isNegative }: 
         </ThemedText>
         {caveat ? <ToneTag label={caveat} /> : null}
       </View>
-      <ThemedText variant="heading" color={isNegative ? 'error' : 'amount'} testID="point-value">
+      <ThemedText variant="heading" color={valueColor} testID="point-value">
         {value}
       </ThemedText>
       <ThemedText variant="caption" color="textMuted">

@@ -33,7 +33,7 @@ export const analytics = {
       day: 'Grey bars are earlier days, for comparison. They are not in the total.',
       week: 'Earlier days and weeks are shown for comparison. They are not in the total.',
     },
-    statuses: { unfinished: 'Unfinished', clipped: 'Partly in period', incomplete: 'Incomplete' },
+    statuses: { unfinished: 'Unfinished', clipped: 'Partly in period', unsettled: 'Partial', incomplete: 'Incomplete' },
     unknown: 'No figures',
   },
   growth: {
@@ -57,9 +57,9 @@ export const analytics = {
   net: {
     title: 'Net Sales in {{currency}}',
     detail: '{{sales}} sales − {{spend}} ads',
-    spendUnknown: 'Net Sales appear once the ad spend is known.',
-    incompleteMonths_one: '{{count}} month is incomplete. Tap it to see what it covers.',
-    incompleteMonths_other: '{{count}} months are incomplete. Tap one to see what it covers.',
+    unknown: 'Ad spend or sales are not known yet for {{names}}',
+    incompleteMonths_one: 'The total lacks all or part of {{count}} month. Tap it for details.',
+    incompleteMonths_other: 'The total lacks all or part of {{count}} months. Tap one for details.',
   },
   organic: {
     organic: 'Organic',

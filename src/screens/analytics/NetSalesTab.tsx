@@ -7,9 +7,10 @@ import SurfaceCard from '../../components/SurfaceCard';
 import { useMonthlyHistorySummary, type AnalyticsGroup } from '../../hooks/useAnalyticsSummary';
 import { formatAmount } from '../../i18n/figures';
 import AdsStatusNotices from '../ads/AdsStatusNotices';
+import { getNetColor } from '../ads/getNetColor';
 import AnalyticsList from './AnalyticsList';
 import CardNote from './CardNote';
-import { createNetSeries } from './chartSeries';
+import { createNetSeries, describeUnknownNet } from './chartSeries';
 import TotalHeader from './TotalHeader';
 
 function NetSalesCard({ group: { currency, items: channels } }: { group: AnalyticsGroup }) {
@@ -27,12 +28,12 @@ function NetSalesCard({ group: { currency, items: channels } }: { group: Analyti
       <TotalHeader
         title={title}
         value={formatAmount(netMinor, currency)}
-        color={(netMinor ?? 0) < 0 ? 'error' : 'amount'}
+        color={getNetColor(netMinor)}
         dates={t('analytics.monthlyHistory')}
         channels={channels}
       />
       {netMinor === null ? (
-        <CardNote isWarning text={t('analytics.net.spendUnknown')} />
+        <CardNote isWarning text={describeUnknownNet(series.items.at(-1)?.totals ?? [])} />
       ) : (
         <>
           {incompleteCount > 0 && (

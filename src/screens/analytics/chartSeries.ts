@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { ChannelAdTotal } from '../../../core/adSummary';
 import type { NetPoint } from '../../../core/analytics/adAnalytics';
 import type { Granularity, IntervalStatus } from '../../../core/analytics/calendarIntervals';
 import type { SalesPoint } from '../../../core/analytics/salesTimeline';
@@ -11,6 +12,8 @@ import { formatDay, formatDayRange } from '../../i18n/dates';
 import { formatAmount, formatCount, formatOrderCount } from '../../i18n/figures';
 import { joinChannelNames } from '../../i18n/names';
 import type { ChartMeasure } from '../../stores/analyticsViewStore';
+import { getNetColor } from '../ads/getNetColor';
+import { describeAdCoverage } from './describeAdCoverage';
 
 // On a longer axis, labels name the month and year instead of the day.
 const MAX_DAY_LABELLED_DAY_COUNT = 200;
@@ -64,10 +67,18 @@ export function createSalesSeries(
   };
 }
 
-function describeNetGaps({ status, netMinor, range, missingChannels }: NetPoint): string[] {
-  if (status !== 'incomplete' || netMinor === null) return [];
-  const names = joinChannelNames(missingChannels);
-  return [formatDayRange(range), ...(names ? [t('dashboard.missing', { names })] : [])];
+export function describeUnknownNet(totals: ChannelAdTotal[]): string {
+  const names = joinChannelNames(totals.filter(({ netMinor }) => netMinor === null));
+  return t('analytics.net.unknown', { names });
+}
+
+function listNetDetails(point: NetPoint, currency: Currency): string[] {
+  if (point.netMinor === null) return [describeUnknownNet(point.totals)];
+  const amounts = {
+    sales: formatAmount(point.salesMinor, currency),
+    spend: formatAmount(point.spendMinor, currency),
+  };
+  return [t('analytics.net.detail', amounts), ...describeAdCoverage(point.totals)];
 }
 
 export function createNetSeries(items: NetPoint[], currency: Currency): ChartSeries<NetPoint> {
@@ -81,14 +92,8 @@ export function createNetSeries(items: NetPoint[], currency: Currency): ChartSer
     describeItem: (point) => ({
       dates: formatDay(point.month.start, 'monthAndYear'),
       value: formatAmount(point.netMinor, currency),
-      isNegative: (point.netMinor ?? 0) < 0,
-      details: [
-        t('analytics.net.detail', {
-          sales: formatAmount(point.salesMinor, currency),
-          spend: formatAmount(point.spendMinor, currency),
-        }),
-        ...describeNetGaps(point),
-      ],
+      valueColor: getNetColor(point.netMinor),
+      details: listNetDetails(point, currency),
       caveat: describeStatus(point.status, point.netMinor),
     }),
   };
