@@ -1,8 +1,10 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { MonthlyScore } from '../../core/contracts/leaderboard';
-import { SYNC_KEY } from '../services/queryClient';
+import { SYNC_KEY, queryClient } from '../services/queryClient';
 import { syncChangedScore, syncStanding } from '../services/sync/syncLeaderboard';
 import { useLeaderboardStore } from '../stores/leaderboardStore';
+import { useSalesProgressStore } from '../stores/salesProgressStore';
 import { useServerFeaturesStore } from '../stores/serverFeaturesStore';
 
 function useIsParticipating(): boolean {
@@ -11,14 +13,21 @@ function useIsParticipating(): boolean {
   return isOptedIn && isEnabled;
 }
 
-/** Keeps a member's bucket current, so that they are ranked without opening the leaderboard. */
+/** Checks a member's bucket after each sales sync, so they are ranked without opening the screen. */
 export function useLeaderboardSync(): void {
-  useQuery({
-    queryKey: [SYNC_KEY, 'leaderboard', 'score'],
-    queryFn: () => syncChangedScore().then(() => null),
-    enabled: useIsParticipating(),
-    notifyOnChangeProps: [],
-  });
+  const isParticipating = useIsParticipating();
+  useEffect(() => {
+    if (!isParticipating) return;
+    return useSalesProgressStore.subscribe(({ syncingKeys }) => {
+      if (syncingKeys.length > 0) return;
+      void queryClient.prefetchQuery({
+        queryKey: [SYNC_KEY, 'leaderboard', 'score'],
+        queryFn: () => syncChangedScore().then(() => null),
+        // The next sales sync tries again.
+        retry: false,
+      });
+    });
+  }, [isParticipating]);
 }
 
 /** Fetches a member's rank on mount and whenever `score` changes. */
