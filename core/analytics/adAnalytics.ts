@@ -1,4 +1,11 @@
-import { findChannelAds, getShortenedRange, sumAds, type AdTotal, type ChannelAdTotal, type ChannelAds } from '../adSummary';
+import {
+  findChannelAds,
+  getShortenedRange,
+  sumAds,
+  type AdTotal,
+  type ChannelAdTotal,
+  type ChannelAds,
+} from '../adSummary';
 import { getEarlierDay, type DayRange } from '../days';
 import {
   calculateAcos,

@@ -25,8 +25,14 @@ test.each([
 });
 
 test('growth comes from summed rows, not from the mean of each channel’s growth', () => {
-  const germany = createRecentSales('DE', [[1, 1, 1000], [1, 1, 2000]]);
-  const france = createRecentSales('FR', [[1, 1, 9000], [1, 1, 9000]]);
+  const germany = createRecentSales('DE', [
+    [1, 1, 1000],
+    [1, 1, 2000],
+  ]);
+  const france = createRecentSales('FR', [
+    [1, 1, 9000],
+    [1, 1, 9000],
+  ]);
 
   expect(summarizePeriod([germany, france], 'yesterday').measures[0]).toEqual({
     measure: 'salesMinor',
@@ -37,9 +43,15 @@ test('growth comes from summed rows, not from the mean of each channel’s growt
 });
 
 test('growth from zero is unknown', () => {
-  const sales = createRecentSales('DE', [[0, 0, 0], [1, 1, 2000]]);
+  const sales = createRecentSales('DE', [
+    [0, 0, 0],
+    [1, 1, 2000],
+  ]);
 
-  expect(summarizePeriod([sales], 'yesterday').measures[0]).toMatchObject({ prior: 0, growth: null });
+  expect(summarizePeriod([sales], 'yesterday').measures[0]).toMatchObject({
+    prior: 0,
+    growth: null,
+  });
 });
 
 test('a prior period that starts before the history is unknown', () => {
@@ -52,7 +64,10 @@ test('a prior period that starts before the history is unknown', () => {
 test('days missing from the current period do not read as a decline', () => {
   const sales = createChannelSales('DE', { ...HISTORY, end: '2027-01-04' });
 
-  expect(summarizePeriod([sales], 'last7').measures[0]).toMatchObject({ prior: 7000, growth: null });
+  expect(summarizePeriod([sales], 'last7').measures[0]).toMatchObject({
+    prior: 7000,
+    growth: null,
+  });
 });
 
 test.each([

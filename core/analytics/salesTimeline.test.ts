@@ -17,13 +17,19 @@ function listPoints(channelSales: ChannelSales[], name: PeriodPreset, granularit
 
 describe('listSalesPoints', () => {
   test('the points add up to the headline, whatever the rows and each channel’s day', () => {
-    const rowsArbitrary = fc.array(fc.option(fc.tuple(fc.integer({ min: 1, max: 99 }), fc.nat(999), fc.nat(1e7))), {
-      minLength: 120,
-      maxLength: 120,
-    });
+    const rowsArbitrary = fc.array(
+      fc.option(fc.tuple(fc.integer({ min: 1, max: 99 }), fc.nat(999), fc.nat(1e7))),
+      {
+        minLength: 120,
+        maxLength: 120,
+      },
+    );
     const channelArbitrary = (countryCode: 'DE' | 'IE') =>
       fc.tuple(rowsArbitrary, fc.nat(1)).map(([rows, daysBehind]) => ({
-        ...createChannelSales(countryCode, { ...HISTORY, today: addDays('2027-01-11', -daysBehind) }),
+        ...createChannelSales(countryCode, {
+          ...HISTORY,
+          today: addDays('2027-01-11', -daysBehind),
+        }),
         series: { start: '2026-09-14', rows },
       }));
 
@@ -35,7 +41,10 @@ describe('listSalesPoints', () => {
         (channelSales, name, granularity) => {
           const points = listPoints(channelSales, name, granularity);
           expect(summarizeSales(channelSales, { name }).currencyLines).toEqual([
-            { currency: 'EUR', salesMinor: sumKnownFigures(points.map((point) => point.salesMinor)) },
+            {
+              currency: 'EUR',
+              salesMinor: sumKnownFigures(points.map((point) => point.salesMinor)),
+            },
           ]);
         },
       ),
@@ -82,7 +91,9 @@ describe('listMonthlyPoints', () => {
   test('spans the current month and the twelve before it', () => {
     const points = listMonthlyPoints([GERMANY]);
 
-    expect(points.map(({ orderCount }) => orderCount)).toEqual([31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31, 7]);
+    expect(points.map(({ orderCount }) => orderCount)).toEqual([
+      31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31, 7,
+    ]);
     expect(points.map(({ status }) => status)).toEqual([...Array(12).fill('final'), 'unfinished']);
   });
 

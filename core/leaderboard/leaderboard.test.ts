@@ -43,11 +43,18 @@ describe('calculateMonthlyScore', () => {
     const channelSales = [createChannelSales('US', days), createChannelSales('DE', days)];
 
     // 700 USD and 700 EUR. Either alone is in the bucket 500.
-    expect(calculateMonthlyScore(channelSales)).toEqual({ periodKey: '2027-01', salesBucketUsd: 1000 });
+    expect(calculateMonthlyScore(channelSales)).toEqual({
+      periodKey: '2027-01',
+      salesBucketUsd: 1000,
+    });
   });
 
   test('is unknown until a day of the month is stored', () => {
-    const sales = createChannelSales('US', { today: '2027-01-07', start: '2026-12-01', end: '2026-12-31' });
+    const sales = createChannelSales('US', {
+      today: '2027-01-07',
+      start: '2026-12-01',
+      end: '2026-12-31',
+    });
 
     expect(calculateMonthlyScore([sales])).toBeNull();
   });

@@ -21,7 +21,10 @@ export type AnalyticsSummary = ReturnType<typeof useAnalyticsSummary>;
 const YEAR_PERIOD_NAMES: Period['name'][] = ['thisYear', 'lastYear'];
 
 /** The Dashboard's summary of `period`, and its channels grouped by currency. */
-export function useAnalyticsSummary(period: Period, { scope = getHistoryScope(period), includesPriorPeriod = false } = {}) {
+export function useAnalyticsSummary(
+  period: Period,
+  { scope = getHistoryScope(period), includesPriorPeriod = false } = {},
+) {
   const needsAllSales = includesPriorPeriod && YEAR_PERIOD_NAMES.includes(period.name);
   const sales = useChannelSeries(salesTable, needsAllSales ? 'all' : scope);
   const { channelAds, isLoading: areAdsLoading } = useChannelAds(scope);

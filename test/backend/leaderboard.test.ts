@@ -28,7 +28,10 @@ test.beforeEach(async ({ stack, phone }) => {
   await phone.connectSeller(SELLER_ID);
 });
 
-test('ties share a rank, and the reply holds no user id or other bucket', async ({ stack, phone }) => {
+test('ties share a rank, and the reply holds no user id or other bucket', async ({
+  stack,
+  phone,
+}) => {
   await seedLeaderboardRows(stack.firestore, '2027-01', [5000, 5000, 2000, 100]);
 
   const response = await phone.callOperation('joinLeaderboard', ENTRY);
@@ -51,7 +54,10 @@ test('ties share a rank, and the reply holds no user id or other bucket', async 
   });
 });
 
-test('a member outside the top 50 is ranked among this month’s rows only', async ({ stack, phone }) => {
+test('a member outside the top 50 is ranked among this month’s rows only', async ({
+  stack,
+  phone,
+}) => {
   await seedLeaderboardRows(stack.firestore, '2027-01', Array(60).fill(5000));
   await seedLeaderboardRows(stack.firestore, '2026-12', [10_000]);
 
@@ -65,7 +71,10 @@ test('rank replaces the member’s bucket', async ({ stack, phone }) => {
   await seedLeaderboardRows(stack.firestore, '2027-01', [5000]);
   await phone.callOperation('joinLeaderboard', ENTRY);
 
-  const { standing } = await phone.callOperation('rankLeaderboard', { ...SCORE, salesBucketUsd: 10_000 });
+  const { standing } = await phone.callOperation('rankLeaderboard', {
+    ...SCORE,
+    salesBucketUsd: 10_000,
+  });
 
   expect(standing).toMatchObject({ rank: 1, memberCount: 2 });
 });
@@ -101,7 +110,10 @@ test('a handle is unique in any letter case', async ({ stack, phone }) => {
   const otherPhone = await connectPhone(stack, OTHER_SELLER_ID);
   await phone.callOperation('joinLeaderboard', ENTRY);
 
-  const response = await otherPhone.callOperation('joinLeaderboard', { ...SCORE, handle: 'briskotter482' });
+  const response = await otherPhone.callOperation('joinLeaderboard', {
+    ...SCORE,
+    handle: 'briskotter482',
+  });
 
   expect(response).toEqual({ ok: false, reason: 'handle_taken' });
   expect(await listLeaderboardRows(stack.firestore)).toMatchObject([{ userId: phone.userId }]);
@@ -117,14 +129,19 @@ test('joining again under a new handle frees the old one', async ({ stack, phone
   expect(response).toMatchObject({ ok: true, standing: { memberCount: 2 } });
 });
 
-test('a seller who joins from a new phone replaces the old row and may keep the handle', async ({ stack, phone }) => {
+test('a seller who joins from a new phone replaces the old row and may keep the handle', async ({
+  stack,
+  phone,
+}) => {
   await phone.callOperation('joinLeaderboard', ENTRY);
   const newPhone = await connectPhone(stack, SELLER_ID);
 
   await newPhone.callOperation('joinLeaderboard', ENTRY);
 
   expect(await phone.callOperation('rankLeaderboard', SCORE)).toEqual({ standing: null });
-  expect(await listLeaderboardRows(stack.firestore)).toMatchObject([{ ...ENTRY, userId: newPhone.userId }]);
+  expect(await listLeaderboardRows(stack.firestore)).toMatchObject([
+    { ...ENTRY, userId: newPhone.userId },
+  ]);
 });
 
 test('leave deletes the rows of every period', async ({ stack, phone }) => {

@@ -114,7 +114,11 @@ test('Compare ranks marketplaces by orders, each in its own currency', async ({ 
   await expectAccessible(page);
 });
 
-test('a total that lacks a marketplace names it, and has no growth', async ({ app, page, control }) => {
+test('a total that lacks a marketplace names it, and has no growth', async ({
+  app,
+  page,
+  control,
+}) => {
   await control.loadScenario(europe);
   await control.forceReply({ path: `orderMetrics?marketplaceIds=${FRANCE_ID}`, status: 400 });
   await app.launch();

@@ -32,7 +32,10 @@ test.beforeEach(async ({ app }) => {
   await app.openMenuItem('leaderboard');
 });
 
-test('an invalid or taken handle is refused, and another can be suggested', async ({ page, stack }) => {
+test('an invalid or taken handle is refused, and another can be suggested', async ({
+  page,
+  stack,
+}) => {
   await stack.control.addRows({ accounts: [{ sellerId: 'A2SELLER', marketplaces: ['US'] }] });
   await joinFromOtherPhone(stack, 'A2SELLER', 'MugMaker');
   const handleInput = page.getByLabel('Your handle');
@@ -52,14 +55,20 @@ test('an invalid or taken handle is refused, and another can be suggested', asyn
   await joinLeaderboard(page);
 });
 
-test('a member’s new bucket is sent without opening the leaderboard', async ({ app, page, stack }) => {
+test('a member’s new bucket is sent without opening the leaderboard', async ({
+  app,
+  page,
+  stack,
+}) => {
   await joinLeaderboard(page);
   await page.getByTestId('back').click();
 
   await stack.control.addRows({ orders: [{ ...ORDER, id: '2', unitPrice: '4000.00' }] });
   await app.returnToForeground();
 
-  await expect.poll(() => listLeaderboardRows(stack.firestore)).toMatchObject([{ salesBucketUsd: 5000 }]);
+  await expect
+    .poll(() => listLeaderboardRows(stack.firestore))
+    .toMatchObject([{ salesBucketUsd: 5000 }]);
 });
 
 test('offline, the last rank stays and a failed Leave says so', async ({ app, page, stack }) => {
@@ -100,7 +109,11 @@ test('a phone whose entry was replaced opts out and says why', async ({ app, pag
   expect(await listLeaderboardRows(stack.firestore)).toMatchObject([{ handle: 'NewPhone' }]);
 });
 
-test('a member can leave a switched-off leaderboard, which then is hidden', async ({ app, page, stack }) => {
+test('a member can leave a switched-off leaderboard, which then is hidden', async ({
+  app,
+  page,
+  stack,
+}) => {
   await joinLeaderboard(page);
   stack.contextOverrides = { isLeaderboardEnabled: false };
   await app.launch();

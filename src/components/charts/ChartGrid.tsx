@@ -13,7 +13,11 @@ export default function ChartGrid({ points, scale }: { points: ChartPoint[]; sca
   return (
     <>
       <Path d={unknownBands.join('')} fill={palette.warning} fillOpacity={0.12} />
-      <Path d={scale.ticks.map(buildGridLine).join('')} stroke={palette.border} testID="chart-grid" />
+      <Path
+        d={scale.ticks.map(buildGridLine).join('')}
+        stroke={palette.border}
+        testID="chart-grid"
+      />
       <Path d={buildGridLine(0)} stroke={palette.controlBorder} />
     </>
   );

@@ -51,7 +51,7 @@ export default function ChartPlot({
       style={styles.frame}
     >
       {scale.width > 0 && (
-        <View style={styles.content}>
+        <View aria-hidden style={styles.content}>
           <Svg width={frameWidth} height={PLOT_HEIGHT} style={styles.drawing}>
             <G transform={`translate(${DRAWING_MARGIN} 0)`}>
               <ChartGrid points={points} scale={scale} />

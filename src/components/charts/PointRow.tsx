@@ -13,7 +13,13 @@ export type PointDescription = {
 };
 
 /** One point's exact figures. */
-export default function PointRow({ dates, value, details, caveat, valueColor = 'amount' }: PointDescription) {
+export default function PointRow({
+  dates,
+  value,
+  details,
+  caveat,
+  valueColor = 'amount',
+}: PointDescription) {
   return (
     <View accessible style={styles.row}>
       <View style={styles.line}>

@@ -3,7 +3,7 @@ import type { Figure } from '../../../core/metrics';
 export const PLOT_HEIGHT = 148;
 // Leaves room for half of the top and bottom labels, and for the selection dot.
 const PLOT_INSET = 8;
-const MAX_INTERVAL_COUNT = 4;
+const TARGET_INTERVAL_COUNT = 5;
 const BAR = { maxWidth: 36, slotFraction: 0.68, cornerRadius: 4, minHeight: 1.5 };
 
 /** `provisional` can still change or covers part of its interval. `context` precedes the period. */
@@ -23,7 +23,7 @@ export type ChartScale = {
 export function listTicks(values: number[]): number[] {
   const min = Math.min(0, ...values);
   const max = Math.max(min === 0 ? 1 : 0, ...values);
-  const minStep = Math.max(1, (max - min) / MAX_INTERVAL_COUNT);
+  const minStep = Math.max(1, (max - min) / TARGET_INTERVAL_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = magnitude * ([1, 2, 5].find((digit) => digit * magnitude >= minStep) ?? 10);
   const firstMultiple = Math.floor(min / step);

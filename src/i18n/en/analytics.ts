@@ -33,7 +33,12 @@ export const analytics = {
       day: 'Grey bars are earlier days, for comparison. They are not in the total.',
       week: 'Earlier days and weeks are shown for comparison. They are not in the total.',
     },
-    statuses: { unfinished: 'Unfinished', clipped: 'Partly in period', unsettled: 'Partial', incomplete: 'Incomplete' },
+    statuses: {
+      unfinished: 'Unfinished',
+      clipped: 'Partly in period',
+      unsettled: 'Partial',
+      incomplete: 'Incomplete',
+    },
     unknown: 'No figures',
   },
   growth: {
