@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { MINUTE_MS, SECOND_MS } from '../../core/time';
 import { SYNC_KEY } from '../services/queryClient';
 import { syncEntitlement } from '../services/sync/syncEntitlement';
@@ -9,15 +9,14 @@ import {
   lockOverdueEntitlement,
   useEntitlementStore,
 } from '../stores/entitlementStore';
-import { useCurrentMinuteMs } from './useCurrentMinuteMs';
+import { subscribeToTime } from './useCurrentMinuteMs';
 
 // Paid screens stay open this long past the expiry while a renewal is verified, so they do not flicker.
 const RENEWAL_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Presents the store's proof on mount, on return to the foreground, on reconnect and at expiry. */
 export function useEntitlementSync(): void {
-  useCurrentMinuteMs();
-  const isOverdue = useEntitlementStore(isEntitlementOverdue);
+  const isOverdue = useSyncExternalStore(subscribeToTime, isEntitlementOverdue);
   const isRenewalUnverified = useEntitlementStore(({ pro, willRenew }) => willRenew && !pro);
   // Reconnecting a revoked account can create a new Firebase user, who has no entitlement yet.
   const revokedCount = useAccountsStore((state) => state.revokedSellerIds.length);

@@ -18,7 +18,14 @@ export const PRODUCT_SCENARIO = {
   accounts: [{ sellerId: 'A1SELLER', marketplaces: ['GB', 'DE', 'FR'] }],
   products: PRODUCTS,
   orders: [
-    { id: '1', marketplace: 'DE', at: `${date}T09:00:00Z`, asin: mug, quantity: 1, unitPrice: '15.00' },
+    {
+      id: '1',
+      marketplace: 'DE',
+      at: `${date}T09:00:00Z`,
+      asin: mug,
+      quantity: 1,
+      unitPrice: '15.00',
+    },
   ],
   campaigns: ['DE', 'FR', 'GB'].map((marketplace, index) => ({
     id: String(index + 1),

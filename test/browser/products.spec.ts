@@ -15,7 +15,13 @@ test('a purchase opens the full list, ranked within each currency', async ({ app
 
   await purchaseFromProductList(page);
 
-  await expect(page.getByTestId('row-spend')).toHaveText(['£30.00', '£20.00', '£10.00', '£5.00', '€99.00']);
+  await expect(page.getByTestId('row-spend')).toHaveText([
+    '£30.00',
+    '£20.00',
+    '£10.00',
+    '£5.00',
+    '€99.00',
+  ]);
   await expect(page.getByTestId('row-acos')).toHaveText(['—', '40.0%', '25.0%', '5.0%', '50.0%']);
   await expect(page.getByTestId('unlock-row')).toHaveCount(0);
 });
@@ -28,7 +34,11 @@ test('an ad card opens its marketplace, where spend without a product has its ow
   const brandCampaign = { ...campaigns[0], id: '9', adProduct: 'SPONSORED_BRANDS' };
   const brandDay = { campaignId: '9', date: adDays[0].date, spend: '7.50' };
   await app.signIn(
-    { ...PRODUCT_SCENARIO, campaigns: [...campaigns, brandCampaign], adDays: [...adDays, brandDay] },
+    {
+      ...PRODUCT_SCENARIO,
+      campaigns: [...campaigns, brandCampaign],
+      adDays: [...adDays, brandDay],
+    },
     { connectAds: true },
   );
   await expect(page.getByTestId('ad-card-DE')).toContainText('€106.50');
@@ -91,7 +101,9 @@ test('a product keeps its number in another marketplace and after a restart', as
   await page.getByTestId('privacy-toggle').click();
   await page.getByTestId('back').click();
   await app.openMenuItem('products');
-  await expect(page.getByTestId('product-row').filter({ hasText: '£10.00' })).toContainText('Product #3');
+  await expect(page.getByTestId('product-row').filter({ hasText: '£10.00' })).toContainText(
+    'Product #3',
+  );
 
   await app.launch();
   await app.openMenuItem('products');

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { DAY_MINUTES, refundSubscription, setStoreMode } from '../support/subscription';
 import type { AppDriver } from './AppDriver';
 import { expect, test } from './fixtures';
@@ -20,15 +19,6 @@ async function startTrialFromSettings(app: AppDriver): Promise<void> {
   await openPaywallFromSettings(app);
   await app.page.getByTestId('purchase').click();
   await expect(app.page.getByTestId('subscription')).toContainText('first payment is on Jan 14');
-}
-
-async function returnToForeground(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    for (const value of ['hidden', 'visible']) {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }
-  });
 }
 
 test('a declined payment is explained and unlocks nothing', async ({ app, page, control }) => {
@@ -82,7 +72,7 @@ test('a refund locks on the next return to the foreground', async ({ app, page, 
   await startTrialFromSettings(app);
   await refundSubscription(control);
 
-  await returnToForeground(page);
+  await app.returnToForeground();
 
   await expect(page.getByTestId('subscription')).toContainText('Pro ended on Jan 7, 2027');
 });
@@ -100,7 +90,7 @@ test('a trial cancelled through Manage subscription ends, and is not offered aga
   await storePage.getByRole('button', { name: 'Cancel subscription' }).click();
   await expect(storePage.getByText('Free trial, ends')).toBeVisible();
   await storePage.close();
-  await returnToForeground(page);
+  await app.returnToForeground();
   await expect(page.getByTestId('subscription')).toContainText('Pro lasts until Jan 14, 2027');
 
   await control.jumpClock(7 * DAY_MINUTES);
@@ -135,6 +125,6 @@ test('without the store the free view returns at expiry, and the full list after
   await expect(page.getByTestId('product-row')).toHaveCount(3);
 
   await setStoreMode(control, 'available');
-  await returnToForeground(page);
+  await app.returnToForeground();
   await expect(page.getByTestId('product-row')).toHaveCount(PRODUCT_ROW_COUNT);
 });

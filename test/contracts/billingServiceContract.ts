@@ -46,7 +46,11 @@ export function describeBillingService(name: string, createSubject: () => Promis
       async (method) => {
         const { expiresAt } = await purchaseSubscription();
 
-        expect(await billing[method]()).toEqual({ pro: true, expiresAt, proof: expect.any(String) });
+        expect(await billing[method]()).toEqual({
+          pro: true,
+          expiresAt,
+          proof: expect.any(String),
+        });
       },
     );
 

@@ -22,14 +22,12 @@ export default function ProFeatures() {
       </ThemedText>
       {FEATURES.map(({ name, icon }) => (
         <View key={name} accessible style={styles.feature}>
-          <Glyph name={icon} size={24} color="headlineAccent" />
+          <Glyph name={icon} size={28} color="headlineAccent" />
           <View style={styles.texts}>
-            <ThemedText variant="strong" color="onFill">
+            <ThemedText variant="heading" color="onFill">
               {t(`paywall.features.${name}.title`)}
             </ThemedText>
-            <ThemedText variant="caption" color="headlineMuted">
-              {t(`paywall.features.${name}.detail`)}
-            </ThemedText>
+            <ThemedText color="headlineMuted">{t(`paywall.features.${name}.detail`)}</ThemedText>
           </View>
         </View>
       ))}
@@ -41,8 +39,11 @@ export default function ProFeatures() {
 }
 
 const useStyles = defineStyles((palette) => ({
+  // Growing moves the purchase button down, within reach of a thumb.
   card: {
-    gap: gaps.card,
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: gaps.medium,
     padding: gaps.page,
     borderRadius: radii.headline,
     backgroundColor: palette.headline,
