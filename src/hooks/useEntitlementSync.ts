@@ -16,8 +16,9 @@ const RENEWAL_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Presents the store's proof on mount, on return to the foreground, on reconnect and at expiry. */
 export function useEntitlementSync(): void {
-  const isOverdue = useSyncExternalStore(subscribeToTime, isEntitlementOverdue);
-  const isRenewalUnverified = useEntitlementStore(({ pro, willRenew }) => willRenew && !pro);
+  const entitlement = useEntitlementStore();
+  const isOverdue = useSyncExternalStore(subscribeToTime, () => isEntitlementOverdue(entitlement));
+  const isRenewalUnverified = entitlement.willRenew && !entitlement.pro;
   // Reconnecting a revoked account can create a new Firebase user, who has no entitlement yet.
   const revokedCount = useAccountsStore((state) => state.revokedSellerIds.length);
 
@@ -31,8 +32,8 @@ export function useEntitlementSync(): void {
   useEffect(() => {
     if (!isOverdue) return;
     void refetch();
-    const timeoutMs = useEntitlementStore.getState().willRenew ? RENEWAL_TIMEOUT_MS : 0;
+    const timeoutMs = entitlement.willRenew ? RENEWAL_TIMEOUT_MS : 0;
     const timer = setTimeout(lockOverdueEntitlement, timeoutMs);
     return () => clearTimeout(timer);
-  }, [isOverdue, refetch]);
+  }, [isOverdue, entitlement.willRenew, refetch]);
 }

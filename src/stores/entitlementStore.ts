@@ -1,4 +1,4 @@
-import { FREE_ENTITLEMENT, entitlementSchema } from '../../core/contracts/entitlement';
+import { FREE_ENTITLEMENT, entitlementSchema, type Entitlement } from '../../core/contracts/entitlement';
 import { getNowMs } from '../services/deviceServices';
 import { useAccountsStore } from './accountsStore';
 import { createPersistedStore } from './createPersistedStore';
@@ -11,13 +11,13 @@ export const useEntitlementStore = createPersistedStore(
 );
 
 /** True from `expiresAt` until the entitlement is either renewed or locked. */
-export function isEntitlementOverdue(): boolean {
-  const { pro, expiresAt } = useEntitlementStore.getState();
+export function isEntitlementOverdue({ pro, expiresAt }: Entitlement): boolean {
   return pro && (expiresAt === null || expiresAt <= getNowMs());
 }
 
 export function lockOverdueEntitlement(): void {
-  if (isEntitlementOverdue()) useEntitlementStore.setState({ pro: false });
+  if (isEntitlementOverdue(useEntitlementStore.getState())) {
+useEntitlementStore.setState({ pro: false });}
 }
 
 // The entitlement belongs to the Firebase user, who is deleted with the last account.
