@@ -13,6 +13,8 @@ import { subscribeToTime } from './useCurrentMinuteMs';
 
 // Paid screens stay open this long past the expiry while a renewal is verified, so they do not flicker.
 const RENEWAL_TIMEOUT_MS = 10 * SECOND_MS;
+// The phone's clock can reach the expiry a few seconds before the store's does.
+const RENEWAL_POLL_INTERVAL_MS = 3 * SECOND_MS;
 
 /** Presents the store's proof on mount, on return to the foreground, on reconnect and at expiry. */
 export function useEntitlementSync(): void {
@@ -25,7 +27,10 @@ export function useEntitlementSync(): void {
   const { refetch } = useQuery({
     queryKey: [SYNC_KEY, 'entitlement', revokedCount],
     queryFn: () => syncEntitlement().then(() => null),
-    refetchInterval: ({ state }) => (isRenewalUnverified || state.error ? MINUTE_MS : false),
+    refetchInterval: ({ state }) => {
+      if (isOverdue) return RENEWAL_POLL_INTERVAL_MS;
+      return isRenewalUnverified || state.error ? MINUTE_MS : false;
+    },
     notifyOnChangeProps: [],
   });
 

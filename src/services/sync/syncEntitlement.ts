@@ -25,9 +25,11 @@ export async function verifyStoreEntitlement(storeEntitlement: StoreEntitlement)
 /** Presents the store's current proof. On failure the cached answer holds, unless it has expired. */
 export async function syncEntitlement(): Promise<void> {
   const { billing } = getDeviceServices();
+  if (!billing) return;
   try {
-    if (billing) await runExclusively(async () => presentProof(await billing.getEntitlement()));
-  } finally {
+    await runExclusively(async () => presentProof(await billing.getEntitlement()));
+  } catch (error) {
     lockOverdueEntitlement();
+    throw error;
   }
 }
