@@ -45,15 +45,16 @@ export default function ProductAdSpendScreen({ navigation, route }: ScreenProps<
   return (
     <DetailLayout title={t('products.title')}>
       <View style={styles.filters}>
-        <PeriodPicker />
         {channels.length > 1 && (
           <ChoiceChips
+            appearance="underline"
             accessibilityLabel={t('products.marketplace')}
             choices={channelChoices}
             selectedValue={channelKey}
             onSelect={(value) => navigation.setParams({ channelKey: value })}
           />
         )}
+        <PeriodPicker />
       </View>
       <SpendList
         // A new selection starts at the top.
@@ -61,7 +62,7 @@ export default function ProductAdSpendScreen({ navigation, route }: ScreenProps<
         rankings={rankings}
         header={
           <View style={styles.header}>
-            <AdsStatusNotices />
+            <AdsStatusNotices subject="products" />
             <CoverageNotes channelProducts={selectedProducts} />
           </View>
         }
