@@ -54,7 +54,9 @@ export default function ProductAdSpendScreen({ navigation, route }: ScreenProps<
             onSelect={(value) => navigation.setParams({ channelKey: value })}
           />
         )}
-        <PeriodPicker />
+        <View style={styles.periods}>
+          <PeriodPicker />
+        </View>
       </View>
       <SpendList
         // A new selection starts at the top.
@@ -80,11 +82,10 @@ export default function ProductAdSpendScreen({ navigation, route }: ScreenProps<
 
 const useStyles = defineStyles((palette) => ({
   filters: {
-    gap: gaps.small,
     paddingHorizontal: gaps.page,
-    paddingVertical: gaps.medium,
     borderBottomWidth: 1,
     borderColor: palette.border,
   },
-  header: { gap: gaps.large, paddingTop: gaps.large },
+  periods: { paddingVertical: gaps.medium },
+  header: { gap: gaps.small, paddingTop: gaps.large },
 }));

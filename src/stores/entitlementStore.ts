@@ -1,4 +1,8 @@
-import { FREE_ENTITLEMENT, entitlementSchema, type Entitlement } from '../../core/contracts/entitlement';
+import {
+  FREE_ENTITLEMENT,
+  entitlementSchema,
+  type Entitlement,
+} from '../../core/contracts/entitlement';
 import { getNowMs } from '../services/deviceServices';
 import { useAccountsStore } from './accountsStore';
 import { createPersistedStore } from './createPersistedStore';
@@ -17,7 +21,8 @@ export function isEntitlementOverdue({ pro, expiresAt }: Entitlement): boolean {
 
 export function lockOverdueEntitlement(): void {
   if (isEntitlementOverdue(useEntitlementStore.getState())) {
-useEntitlementStore.setState({ pro: false });}
+    useEntitlementStore.setState({ pro: false });
+  }
 }
 
 // The entitlement belongs to the Firebase user, who is deleted with the last account.

@@ -116,7 +116,7 @@ test('without the store the free view returns at expiry, and the full list after
   control,
 }) => {
   await openProductList(app);
-  await page.getByTestId('period-thisMonth').click();
+  await app.selectPeriod('thisMonth');
   await purchaseFromProductList(page);
   await expect(page.getByTestId('product-row')).toHaveCount(PRODUCT_ROW_COUNT);
 

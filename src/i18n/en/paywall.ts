@@ -48,7 +48,8 @@ export const paywall = {
     renews: 'Renews on {{date}}.',
     ends: 'Cancelled. Pro lasts until {{date}}.',
     ended: 'Pro ended on {{date}}. All your figures are kept.',
-    renewalUnverified: 'Your renewal is not confirmed yet. Check your connection; Pro unlocks again by itself.',
+    renewalUnverified:
+      'Your renewal is not confirmed yet. Check your connection; Pro unlocks again by itself.',
     seePro: 'See Soldbell Pro',
     manage: 'Manage subscription',
   },

@@ -15,7 +15,6 @@ export const products = {
   widened: 'Older product figures are kept by month, so this list covers whole months.',
   notReportedFor: 'Not reported yet: {{names}}.',
   incompleteFor: 'Some days are not reported for {{names}}.',
-  offline: 'You are offline. These are the figures saved on this phone.',
   states: {
     notConnected: {
       title: 'No ad figures yet',
@@ -24,11 +23,15 @@ export const products = {
     notReported: {
       title: 'Not reported yet',
       message:
-        'Amazon takes from a few minutes to a few hours to report products. They appear here by themselves.',
+        'Amazon takes from a few minutes to a few hours to report products. Check back later.',
     },
     offline: {
       title: 'You are offline',
       message: 'This period is not saved on this phone yet. It loads when you reconnect.',
+    },
+    outsideHistory: {
+      title: 'No product figures for this period',
+      message: 'Soldbell imports the last two years of ads. Choose another period.',
     },
     noSpend: {
       title: 'No ad spend in this period',

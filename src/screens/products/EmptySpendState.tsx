@@ -6,14 +6,17 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 const STATE_ICONS = {
   notConnected: 'bullhorn-outline',
   noSpend: 'package-variant',
+  outsideHistory: 'calendar-remove-outline',
   offline: 'cloud-off-outline',
   notReported: 'timer-sand',
 } as const;
 
 function getStateName(channelProducts: ChannelProductAds[], isOffline: boolean) {
   if (channelProducts.length === 0) return 'notConnected';
-  if (channelProducts.every(({ products, isComplete }) => products && isComplete)) return 'noSpend';
-  return isOffline ? 'offline' : 'notReported';
+  if (channelProducts.some(({ isComplete }) => !isComplete)) {
+    return isOffline ? 'offline' : 'notReported';
+  }
+  return channelProducts.every(({ products }) => products) ? 'noSpend' : 'outsideHistory';
 }
 
 /** Explains a list without rows. It claims "no spend" only when every day is reported. */

@@ -120,6 +120,6 @@ export default function SpendList({ rankings, header, emptyState }: SpendListPro
 
 const styles = StyleSheet.create({
   item: { paddingBottom: gaps.medium },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: gaps.medium, marginTop: gaps.medium },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: gaps.medium, marginTop: gaps.card },
   total: { flex: 1 },
 });

@@ -29,14 +29,12 @@ export default function SpendRowCard({ channel, asin, spendMinor, adSalesMinor }
         <LabeledFigure
           label={t('products.spend')}
           value={formatAmount(spendMinor, currency)}
-          variant="heading"
           style={styles.amount}
           testID="row-spend"
         />
         <LabeledFigure
           label={t('products.adSales')}
           value={formatAmount(adSalesMinor, currency)}
-          variant="heading"
           color="text"
           style={styles.amount}
           testID="row-sales"
@@ -44,7 +42,6 @@ export default function SpendRowCard({ channel, asin, spendMinor, adSalesMinor }
         <LabeledFigure
           label={t('products.acos')}
           value={formatRatio(calculateAcos(spendMinor, adSalesMinor))}
-          variant="heading"
           color="text"
           align="right"
           style={styles.ratio}

@@ -5,7 +5,11 @@ import { installMemoryStorage } from '../../../test/support/memoryStorage';
 import { useAccountsStore } from '../../stores/accountsStore';
 import { getCatalogShardQueryOptions, writeCatalogProducts } from './catalogTable';
 
-const channel = { sellerId: 'A1', today: '2027-01-07', marketplace: findMarketplaceByCountry('DE') };
+const channel = {
+  sellerId: 'A1',
+  today: '2027-01-07',
+  marketplace: findMarketplaceByCountry('DE'),
+};
 
 async function readTitles(asin: string): Promise<string[]> {
   const shard = await getCatalogShardQueryOptions(channel, asin).queryFn();

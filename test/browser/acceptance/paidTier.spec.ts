@@ -53,7 +53,7 @@ test('acceptance check 10: privacy mode hides titles and images on the Dashboard
   expect(await page.content()).not.toMatch(PRODUCT_PATTERN);
   expect(requestedUrls.filter((url) => url.includes('/images/'))).toEqual([]);
 
-  const widgetText = JSON.stringify(await control.sendRequest('GET', 'widgets'));
-  expect(widgetText).toContain('€15');
-  expect(widgetText).not.toMatch(PRODUCT_PATTERN);
+  const readWidgetText = async () => JSON.stringify(await control.sendRequest('GET', 'widgets'));
+  await expect.poll(readWidgetText).toContain('€15');
+  expect(await readWidgetText()).not.toMatch(PRODUCT_PATTERN);
 });
