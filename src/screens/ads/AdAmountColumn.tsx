@@ -6,15 +6,18 @@ import ThemedText from '../../components/ThemedText';
 import { formatAmount } from '../../i18n/figures';
 import { getNetColor } from './getNetColor';
 
+const MAX_LARGE_LINE_COUNT = 2;
+
 type AdAmountColumnProps = { name: 'spend' | 'net'; currencyLines: AdSummary['currencyLines'] };
 
 /** One amount per currency under one label, which a screen reader repeats for each. */
 export default function AdAmountColumn({ name, currencyLines }: AdAmountColumnProps) {
   const { t } = useTranslation();
+  const align = name === 'spend' ? 'left' : 'right';
   return (
     <View style={styles.column}>
-      <ThemedText aria-hidden variant="caption" color="textMuted" style={styles.label}>
-        {t(`ads.${name}`)}
+      <ThemedText aria-hidden variant="caption" color="textMuted" style={{ textAlign: align }}>
+        {t(`ads.columns.${name}`)}
       </ThemedText>
       {currencyLines.map(({ currency, ...amounts }) => {
         const amountMinor = amounts[`${name}Minor`];
@@ -32,8 +35,8 @@ export default function AdAmountColumn({ name, currencyLines }: AdAmountColumnPr
           >
             <FittedFigure
               value={value}
-              align="right"
-              variant={currencyLines.length > 1 ? 'heading' : 'title'}
+              align={align}
+              variant={currencyLines.length > MAX_LARGE_LINE_COUNT ? 'heading' : 'title'}
               color={name === 'net' ? getNetColor(amountMinor) : 'text'}
               testID={`headline-${name}-${currency}`}
             />
@@ -45,8 +48,7 @@ export default function AdAmountColumn({ name, currencyLines }: AdAmountColumnPr
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 3 },
-  label: { textAlign: 'right' },
+  column: { flex: 1 },
   // Figures shrink to different sizes, and the two columns' lines must still align.
-  line: { minHeight: 24, justifyContent: 'center' },
+  line: { minHeight: 26, justifyContent: 'center' },
 });

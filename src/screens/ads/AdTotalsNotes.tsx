@@ -42,31 +42,18 @@ function listGapNotes({ channels, currencyLines, adOrderCount }: AdSummary): str
   ];
 }
 
-type AdTotalsNotesProps = {
-  summary: AdSummary;
-  /** The formatted time of the last report, if that is older than the spend. */
-  reportTime: string | null;
-};
-
-/** Which marketplaces and days the ad totals lack, and which figures can still change. */
-export default function AdTotalsNotes({ summary, reportTime }: AdTotalsNotesProps) {
-  const gapNotes = listGapNotes(summary);
-  if (gapNotes.length === 0 && !summary.isPartial) return null;
+/** Which marketplaces and days the ad totals lack. */
+export default function AdTotalsNotes({ summary }: { summary: AdSummary }) {
+  const notes = listGapNotes(summary);
+  if (notes.length === 0) return null;
 
   return (
     <View testID="ad-notes" style={styles.notes}>
-      {gapNotes.map((note) => (
+      {notes.map((note) => (
         <ThemedText key={note} variant="caption" color="warning">
           {note}
         </ThemedText>
       ))}
-      {summary.isPartial && (
-        <ThemedText variant="caption" color="textMuted">
-          {reportTime === null
-            ? t('ads.notes.partial')
-            : t('ads.notes.partialSince', { time: reportTime })}
-        </ThemedText>
-      )}
     </View>
   );
 }

@@ -40,6 +40,7 @@ export default function AdTotalsCard({ summary, channelAds }: AdTotalsCardProps)
     nowMs,
   );
   const spendTime = isPartial ? formatOldestTime(channels.map(getSpendTimeMs), nowMs) : reportTime;
+  const hasOlderReport = adOrderCount !== null && reportTime !== null && reportTime !== spendTime;
 
   return (
     <SurfaceCard testID="ad-totals" style={styles.card}>
@@ -53,27 +54,19 @@ export default function AdTotalsCard({ summary, channelAds }: AdTotalsCardProps)
         {isPartial && <ToneTag label={t('ads.partial')} testID="ads-partial" />}
       </View>
       <View style={styles.figures}>
-        <View style={styles.orders}>
-          <LabeledFigure
-            label={t('ads.orders')}
-            value={formatCount(adOrderCount)}
-            variant="title"
-            color="text"
-            testID="headline-ad-orders"
-          />
-          {adOrderCount === null && (
-            <ThemedText variant="caption" color="textMuted">
-              {t('ads.notReported')}
-            </ThemedText>
-          )}
-        </View>
         <AdAmountColumn name="spend" currencyLines={currencyLines} />
         <AdAmountColumn name="net" currencyLines={currencyLines} />
       </View>
-      <AdTotalsNotes
-        summary={adSummary}
-        reportTime={reportTime === spendTime ? null : reportTime}
+      <LabeledFigure
+        layout="inline"
+        label={hasOlderReport ? t('ads.ordersAsOf', { time: reportTime }) : t('ads.orders')}
+        value={adOrderCount === null ? t('ads.notReported') : formatCount(adOrderCount)}
+        variant={adOrderCount === null ? 'caption' : 'heading'}
+        color={adOrderCount === null ? 'textMuted' : 'text'}
+        style={styles.orders}
+        testID="headline-ad-orders"
       />
+      <AdTotalsNotes summary={adSummary} />
       <AdSyncNotices subject="campaigns" hasOfflineBanner />
     </SurfaceCard>
   );
@@ -81,9 +74,9 @@ export default function AdTotalsCard({ summary, channelAds }: AdTotalsCardProps)
 
 const useStyles = defineStyles((palette) => ({
   // With the border, the text lines up with the headline card's.
-  card: { paddingHorizontal: gaps.page - 1, paddingVertical: gaps.large },
+  card: { gap: 8, paddingHorizontal: gaps.page - 1, paddingVertical: gaps.large },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 20 },
   time: { flex: 1 },
   figures: { flexDirection: 'row', gap: gaps.small },
-  orders: { flex: 2, paddingRight: gaps.small, borderRightWidth: 1, borderColor: palette.border },
+  orders: { paddingTop: 8, borderTopWidth: 1, borderColor: palette.border },
 }));
