@@ -2,7 +2,6 @@ import type { ScenarioInput } from '../../dev/simulator/scenario';
 
 export const SELLER_ID = 'A1SELLER';
 export const DE = 'A1PA6795UKMFR9';
-export const FR = 'A13V1IB3VIYZZH';
 export const TODAY = '2027-01-07';
 export const YESTERDAY = '2027-01-06';
 
@@ -18,4 +17,9 @@ export function createAdsScenario(overrides: ScenarioInput = {}): ScenarioInput 
     campaigns: [createCampaign('11', 'DE'), createCampaign('12', 'FR')],
     ...overrides,
   };
+}
+
+/** Spend of campaign 11, in Germany. */
+export function createAdDay(date: string, spend: string, fields = {}) {
+  return { campaignId: '11', date, asin: 'B000000001', spend, ...fields };
 }
