@@ -1,18 +1,68 @@
-import { render, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { AppRegistry, Linking } from 'react-native';
+import { TODAY_URL } from './core/appLinks';
+import { navigationRef } from './src/navigation';
+import { systemClock } from './src/phoneServices';
 import { queryClient } from './src/services/queryClient';
+import { usePeriodStore } from './src/stores/periodStore';
+import { selectShellTab } from './src/stores/shellTabStore';
+import { SYNC_TIME_MS, storeSeller } from './test/support/storedSeller';
 
-afterEach(() => queryClient.clear());
+// A backend that never answers, so that the screens show stored figures alone.
+jest.mock('./src/services/session/firebaseSession', () => ({
+  ensureFirebaseSession: () => new Promise(() => {}),
+}));
+
+const WAIT_OPTIONS = { timeout: 60_000 };
+
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+jest.requireActual('./index');
+const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
+const RootComponent = getRootComponent();
+
+function expectTodayHeadline() {
+  return waitFor(() => {
+    expect(navigationRef.getCurrentRoute().name).toBe('Shell');
+    expect(screen.getByTestId('headline-sales-GBP')).toHaveTextContent('£25.00');
+  }, WAIT_OPTIONS);
+}
+
+afterEach(async () => {
+  // Unmounting starts each query's garbage collection timer, which would keep jest running.
+  await screen.unmount();
+  queryClient.clear();
+});
 
 test('the production entry reaches Welcome', async () => {
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  jest.requireActual('./index');
-  const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
-  const RootComponent = getRootComponent();
-
   await render(<RootComponent />);
 
-  expect(
-    await screen.findByText('Connect seller account', {}, { timeout: 60_000 }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Connect seller account', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+});
+
+describe('a tap on a widget', () => {
+  beforeEach(async () => {
+    jest.spyOn(systemClock, 'getNowMs').mockReturnValue(SYNC_TIME_MS);
+    await storeSeller({ GB: [2, 2, 2500] });
+    usePeriodStore.setState({ period: { name: 'yesterday' } });
+    selectShellTab('menu');
+  });
+
+  test('opens Today at a cold start', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(TODAY_URL);
+
+    await render(<RootComponent />);
+
+    await expectTodayHeadline();
+  });
+
+  test('returns to Today from another screen', async () => {
+    await render(<RootComponent />);
+    await screen.findByTestId('menu-settings', {}, WAIT_OPTIONS);
+    await act(() => navigationRef.navigate('AddAccount'));
+
+    const [, handleUrlEvent] = jest.mocked(Linking.addEventListener).mock.calls[0];
+    await act(() => handleUrlEvent({ url: TODAY_URL }));
+
+    await expectTodayHeadline();
+  });
 });
