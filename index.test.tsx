@@ -13,7 +13,7 @@ jest.mock('./src/services/session/firebaseSession', () => ({
   ensureFirebaseSession: () => new Promise(() => {}),
 }));
 
-const WAIT_OPTIONS = { timeout: 60_000 };
+const WAIT_OPTIONS = { timeout: 30_000 };
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('./index');
@@ -22,8 +22,8 @@ const RootComponent = getRootComponent();
 
 function expectTodayHeadline() {
   return waitFor(() => {
-    expect(navigationRef.getCurrentRoute().name).toBe('Shell');
     expect(screen.getByTestId('headline-sales-GBP')).toHaveTextContent('£25.00');
+    expect(navigationRef.getCurrentRoute().name).toBe('Shell');
   }, WAIT_OPTIONS);
 }
 

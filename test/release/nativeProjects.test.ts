@@ -87,10 +87,12 @@ describe('the iOS project', () => {
 
 describe('the Android project', () => {
   let appManifest: AndroidConfig.Manifest.AndroidManifest;
+  let libraryManifests: AndroidConfig.Manifest.AndroidManifest[];
   let application: AndroidConfig.Manifest.ManifestApplication;
 
   beforeAll(async () => {
     appManifest = await readAndroidManifestAsync(join(projectDirectory, ANDROID_MAIN, 'AndroidManifest.xml'));
+    libraryManifests = await readLibraryManifests();
     application = getMainApplicationOrThrow(appManifest);
   });
 
@@ -101,7 +103,7 @@ describe('the Android project', () => {
   });
 
   test('lets only the launcher read an exported content provider', async () => {
-    const exportedProviders = (await readLibraryManifests())
+    const exportedProviders = libraryManifests
       .flatMap(({ manifest }) => manifest.application?.[0].provider ?? [])
       .filter(({ $ }) => $['android:exported'] === 'true');
 
@@ -126,7 +128,7 @@ describe('the Android project', () => {
   });
 
   test('requests only the permissions in use, counting those of its libraries', async () => {
-    const permissions = [appManifest, ...(await readLibraryManifests())].flatMap(
+    const permissions = [appManifest, ...libraryManifests].flatMap(
       ({ manifest }) => manifest['uses-permission'] ?? [],
     );
     const requestedNames = new Set(permissions.map(({ $ }) => $['android:name']));
