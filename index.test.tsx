@@ -2,7 +2,6 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry, Linking } from 'react-native';
 import { TODAY_URL } from './core/appLinks';
 import { navigationRef } from './src/navigation';
-import { systemClock } from './src/phoneServices';
 import { queryClient } from './src/services/queryClient';
 import { usePeriodStore } from './src/stores/periodStore';
 import { selectShellTab } from './src/stores/shellTabStore';
@@ -13,7 +12,7 @@ jest.mock('./src/services/session/firebaseSession', () => ({
   ensureFirebaseSession: () => new Promise(() => {}),
 }));
 
-const WAIT_OPTIONS = { timeout: 30_000 };
+jest.useFakeTimers({ now: SYNC_TIME_MS });
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('./index');
@@ -24,24 +23,19 @@ function expectTodayHeadline() {
   return waitFor(() => {
     expect(screen.getByTestId('headline-sales-GBP')).toHaveTextContent('£25.00');
     expect(navigationRef.getCurrentRoute().name).toBe('Shell');
-  }, WAIT_OPTIONS);
+  });
 }
 
-afterEach(async () => {
-  // Unmounting starts each query's garbage collection timer, which would keep jest running.
-  await screen.unmount();
-  queryClient.clear();
-});
+afterEach(() => queryClient.clear());
 
 test('the production entry reaches Welcome', async () => {
   await render(<RootComponent />);
 
-  expect(await screen.findByText('Connect seller account', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByText('Connect seller account')).toBeOnTheScreen();
 });
 
 describe('a tap on a widget', () => {
   beforeEach(async () => {
-    jest.spyOn(systemClock, 'getNowMs').mockReturnValue(SYNC_TIME_MS);
     await storeSeller({ GB: [2, 2, 2500] });
     usePeriodStore.setState({ period: { name: 'yesterday' } });
     selectShellTab('menu');
@@ -57,7 +51,7 @@ describe('a tap on a widget', () => {
 
   test('returns to Today from another screen', async () => {
     await render(<RootComponent />);
-    await screen.findByTestId('menu-settings', {}, WAIT_OPTIONS);
+    await screen.findByTestId('menu-settings');
     await act(() => navigationRef.navigate('AddAccount'));
 
     const [, handleUrlEvent] = jest.mocked(Linking.addEventListener).mock.calls[0];

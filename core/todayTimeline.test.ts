@@ -76,7 +76,12 @@ describe('buildTodayTimeline', () => {
         currencyLines: [{ currency: 'GBP', salesMinor: 2000 }],
         missingChannels: [{ key: 'DE' }, { key: 'FR' }],
       },
-      { startMs: Date.parse('2027-01-08T00:00:00Z'), days: null, orderCount: null, currencyLines: [] },
+      {
+        startMs: Date.parse('2027-01-08T00:00:00Z'),
+        days: null,
+        orderCount: null,
+        currencyLines: [],
+      },
     ]);
   });
 
@@ -100,7 +105,10 @@ describe('buildTodayTimeline', () => {
     const nowMs = Date.parse('2027-01-07T16:00:00Z');
     const sales = ['GB', 'JP'].map((code) => buildChannelSales(code, [[1, 1, 500]], { nowMs }));
 
-    expect(buildTodayTimeline(sales, nowMs)[0].days).toEqual({ start: '2027-01-07', end: '2027-01-08' });
+    expect(buildTodayTimeline(sales, nowMs)[0].days).toEqual({
+      start: '2027-01-07',
+      end: '2027-01-08',
+    });
   });
 
   test('ignores a marketplace without recent sales', () => {
@@ -122,7 +130,9 @@ describe('buildTodayTimeline', () => {
           buildChannelSales(countryCode, [[2 ** index, 1, 100]], { nowMs }),
         );
         const expectedCount = sales
-          .filter(({ channel }) => getLocalDay(channel.zoneOffsets, nowMs + delayMs) === channel.today)
+          .filter(
+            ({ channel }) => getLocalDay(channel.zoneOffsets, nowMs + delayMs) === channel.today,
+          )
           .reduce((sum, { series }) => sum + series.rows[0][0], 0);
 
         const entry = findDueEntry(buildTodayTimeline(sales, nowMs), nowMs + delayMs);

@@ -6,7 +6,9 @@ const onChange = jest.fn();
 const openDialog = NativeModules.RNCDatePicker.open;
 const getLocalTimeMs = (dateTime: string) => new Date(dateTime).getTime();
 
-beforeEach(() => render(<NativeDateField label="Start date" value="2027-01-05" onChange={onChange} />));
+beforeEach(() =>
+  render(<NativeDateField label="Start date" value="2027-01-05" onChange={onChange} />),
+);
 
 if (Platform.OS === 'ios') {
   test('shows the day in an inline compact picker', () => {
@@ -24,14 +26,18 @@ if (Platform.OS === 'ios') {
     expect(onChange.mock.calls).toEqual([['2027-01-02']]);
   });
 } else {
-  const pressField = () => fireEvent.press(screen.getByRole('button', { name: 'Start date, Jan 5, 2027' }));
+  const pressField = () =>
+    fireEvent.press(screen.getByRole('button', { name: 'Start date, Jan 5, 2027' }));
 
   test('opens no dialog until it is pressed', () => {
     expect(openDialog).not.toHaveBeenCalled();
   });
 
   test('reports the day chosen in the dialog', async () => {
-    openDialog.mockResolvedValueOnce({ action: 'dateSetAction', timestamp: getLocalTimeMs('2027-01-02T23:50:00') });
+    openDialog.mockResolvedValueOnce({
+      action: 'dateSetAction',
+      timestamp: getLocalTimeMs('2027-01-02T23:50:00'),
+    });
 
     await pressField();
 
@@ -43,7 +49,9 @@ if (Platform.OS === 'ios') {
 
     await pressField();
 
-    expect(openDialog.mock.calls).toMatchObject([[{ value: getLocalTimeMs('2027-01-05T12:00:00') }]]);
+    expect(openDialog.mock.calls).toMatchObject([
+      [{ value: getLocalTimeMs('2027-01-05T12:00:00') }],
+    ]);
     expect(onChange).not.toHaveBeenCalled();
   });
 }

@@ -57,7 +57,14 @@ test('the periodic redraw drops a marketplace after its midnight, without a sync
 
   await runWidgetTask('WIDGET_UPDATE');
 
-  expect(listTexts(getDrawnTree())).toEqual(['SALES', 'Jan 7', '£10.50', '€1,234.56', 'Without Japan', UPDATED]);
+  expect(listTexts(getDrawnTree())).toEqual([
+    'SALES',
+    'Jan 7',
+    '£10.50',
+    '€1,234.56',
+    'Without Japan',
+    UPDATED,
+  ]);
 });
 
 test('a widget added before the first launch asks the seller to connect', async () => {

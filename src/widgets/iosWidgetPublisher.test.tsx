@@ -39,8 +39,16 @@ test.each([
   ['TodayOrders', 'systemSmall', ['ORDERS', 'Jan 7', '10', UPDATED]],
   ['TodayOrders', 'accessoryCircular', ['Jan 7', '10', TIME]],
   ['TodayOrders', 'accessoryRectangular', ['ORDERS', 'Jan 7', '10', UPDATED]],
-  ['TodaySales', 'systemSmall', ['SALES', 'Jan 7', '£10.50', '$20.00', '€1,234.56', '+1 more', UPDATED]],
-  ['TodaySales', 'systemMedium', ['SALES', 'Jan 7', '£10.50', '$20.00', '€1,234.56', '¥4,000', UPDATED]],
+  [
+    'TodaySales',
+    'systemSmall',
+    ['SALES', 'Jan 7', '£10.50', '$20.00', '€1,234.56', '+1 more', UPDATED],
+  ],
+  [
+    'TodaySales',
+    'systemMedium',
+    ['SALES', 'Jan 7', '£10.50', '$20.00', '€1,234.56', '¥4,000', UPDATED],
+  ],
   ['TodaySales', 'accessoryRectangular', ['SALES', 'Jan 7', '£10.50', '$20.00', TIME, '+2 more']],
 ])('%s as %s shows its day, the figures that fit and the update time', (name, family, expected) => {
   expect(listTexts(renderEntry(name, family))).toEqual(expected);

@@ -3,7 +3,11 @@ import { buildAccount, installTestServices, storeSeller } from '../../test/suppo
 import { salesTable } from '../services/figures/salesTable';
 import { KEY_PREFIX, writeStoredValues } from '../services/figures/storedValues';
 import { getChannels, useAccountsStore } from '../stores/accountsStore';
-import { finishChannelSync, startChannelSyncs, useSalesProgressStore } from '../stores/salesProgressStore';
+import {
+  finishChannelSync,
+  startChannelSyncs,
+  useSalesProgressStore,
+} from '../stores/salesProgressStore';
 import { publishToday } from './publishToday';
 import { startWidgets } from './startWidgets';
 
@@ -61,7 +65,10 @@ test('an account that is still syncing does not delay another’s publish', asyn
 
   await syncChannels(1);
 
-  expect(getPublishedContents().TodayOrders).toMatchObject({ figures: ['1+'], note: 'Without United States' });
+  expect(getPublishedContents().TodayOrders).toMatchObject({
+    figures: ['1+'],
+    note: 'Without United States',
+  });
 });
 
 test('a first sync that stores nothing shows unknown figures, not zero', async () => {
@@ -69,7 +76,10 @@ test('a first sync that stores nothing shows unknown figures, not zero', async (
 
   await syncChannels();
 
-  expect(getPublishedContents().TodayOrders).toMatchObject({ figures: ['—'], status: 'Not updated yet' });
+  expect(getPublishedContents().TodayOrders).toMatchObject({
+    figures: ['—'],
+    status: 'Not updated yet',
+  });
 });
 
 test('currencies without a sale today come last', async () => {

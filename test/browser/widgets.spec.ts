@@ -21,7 +21,14 @@ test.beforeEach(async ({ app, control }) => {
 test('a sync puts a new order on the widgets and the badge', async ({ page, control }) => {
   await control.addRows({
     orders: [
-      { id: 'new-order', marketplace: 'DE', at: europe.now, asin: 'B000000003', quantity: 1, unitPrice: '10.00' },
+      {
+        id: 'new-order',
+        marketplace: 'DE',
+        at: europe.now,
+        asin: 'B000000003',
+        quantity: 1,
+        unitPrice: '10.00',
+      },
     ],
   });
 
@@ -35,12 +42,19 @@ test('a sync puts a new order on the widgets and the badge', async ({ page, cont
   await expectBadge(control, 10);
 });
 
-test('with the app closed, the widgets drop the marketplaces whose day has ended', async ({ page, control }) => {
+test('with the app closed, the widgets drop the marketplaces whose day has ended', async ({
+  page,
+  control,
+}) => {
   await page.close();
 
   await control.jumpClock(9 * 60);
 
-  await expectWidgets(control, /^Orders · Jan 7 · \d\+ /, /^Sales · Jan 7 · £495\.31 · Without 2 marketplaces/);
+  await expectWidgets(
+    control,
+    /^Orders · Jan 7 · \d\+ /,
+    /^Sales · Jan 7 · £495\.31 · Without 2 marketplaces/,
+  );
 });
 
 test('disconnecting clears the widgets and the badge', async ({ app, page, control }) => {
@@ -49,6 +63,10 @@ test('disconnecting clears the widgets and the badge', async ({ app, page, contr
   await page.getByRole('button', { name: 'Disconnect' }).click();
   await page.getByTestId('confirm-account-action').click();
 
-  await expectWidgets(control, /^Orders · Today · — · Tap to connect$/, /^Sales · Today · — · Tap to connect$/);
+  await expectWidgets(
+    control,
+    /^Orders · Today · — · Tap to connect$/,
+    /^Sales · Today · — · Tap to connect$/,
+  );
   await expectBadge(control, 0);
 });

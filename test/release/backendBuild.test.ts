@@ -18,7 +18,8 @@ const REQUIRED_PARAMETERS = {
 
 const buildDirectory = realpathSync(createTemporaryDirectory());
 const bundlePath = join(buildDirectory, 'index.js');
-const readBuildJson = (name: string) => JSON.parse(readFileSync(join(buildDirectory, name), 'utf8'));
+const readBuildJson = (name: string) =>
+  JSON.parse(readFileSync(join(buildDirectory, name), 'utf8'));
 
 beforeAll(async () => {
   vi.stubEnv('GCLOUD_PROJECT', 'demo-release-check');
@@ -60,14 +61,17 @@ test('every function is bound to every secret', () => {
   }
 });
 
-test.each(Object.keys(REQUIRED_PARAMETERS))('a call fails by name without %s', async (missingName) => {
-  for (const [name, value] of Object.entries(REQUIRED_PARAMETERS)) {
-    vi.stubEnv(name, name === missingName ? undefined : value);
-  }
-  const { api } = createRequire(bundlePath)(bundlePath);
+test.each(Object.keys(REQUIRED_PARAMETERS))(
+  'a call fails by name without %s',
+  async (missingName) => {
+    for (const [name, value] of Object.entries(REQUIRED_PARAMETERS)) {
+      vi.stubEnv(name, name === missingName ? undefined : value);
+    }
+    const { api } = createRequire(bundlePath)(bundlePath);
 
-  await expect(api.run({})).rejects.toThrow(`required parameter ${missingName} is not set`);
-});
+    await expect(api.run({})).rejects.toThrow(`required parameter ${missingName} is not set`);
+  },
+);
 
 test.each(['rules', 'indexes'])('firebase.json names an existing %s file', (key) => {
   expect(existsSync(firebaseConfig.firestore[key])).toBe(true);

@@ -74,7 +74,9 @@ describe('the iOS project', () => {
   });
 
   test('has only the dev launcher’s permission prompt, which release builds strip', () => {
-    expect(readInfoPlist().match(/\w+UsageDescription/g)).toEqual(['NSLocalNetworkUsageDescription']);
+    expect(readInfoPlist().match(/\w+UsageDescription/g)).toEqual([
+      'NSLocalNetworkUsageDescription',
+    ]);
     expect(readXcodeProject()).toContain('Strip Local Network Keys for Release');
   });
 
@@ -91,15 +93,21 @@ describe('the Android project', () => {
   let application: AndroidConfig.Manifest.ManifestApplication;
 
   beforeAll(async () => {
-    appManifest = await readAndroidManifestAsync(join(projectDirectory, ANDROID_MAIN, 'AndroidManifest.xml'));
+    appManifest = await readAndroidManifestAsync(
+      join(projectDirectory, ANDROID_MAIN, 'AndroidManifest.xml'),
+    );
     libraryManifests = await readLibraryManifests();
     application = getMainApplicationOrThrow(appManifest);
   });
 
   test.each(WIDGET_NAMES)('declares %s with a redraw every 30 minutes', (name) => {
     expect(application.receiver.map(({ $ }) => $['android:name'])).toContain(`.widget.${name}`);
-    expect(readProjectFile(`${ANDROID_MAIN}/java/app/soldbell/widget/${name}.java`)).toContain('extends RNWidgetProvider');
-    expect(readProjectFile(`${ANDROID_MAIN}/res/xml/widgetprovider_${name.toLowerCase()}.xml`)).toContain('updatePeriodMillis="1800000"');
+    expect(readProjectFile(`${ANDROID_MAIN}/java/app/soldbell/widget/${name}.java`)).toContain(
+      'extends RNWidgetProvider',
+    );
+    expect(
+      readProjectFile(`${ANDROID_MAIN}/res/xml/widgetprovider_${name.toLowerCase()}.xml`),
+    ).toContain('updatePeriodMillis="1800000"');
   });
 
   test('lets only the launcher read an exported content provider', async () => {
@@ -116,7 +124,9 @@ describe('the Android project', () => {
         },
       })),
     );
-    expect(readProjectFile(`${ANDROID_MAIN}/java/app/soldbell/MainApplication.kt`)).toContain('grantUriPermission');
+    expect(readProjectFile(`${ANDROID_MAIN}/java/app/soldbell/MainApplication.kt`)).toContain(
+      'grantUriPermission',
+    );
   });
 
   test('registers the scheme of the widgets’ link', () => {
@@ -147,21 +157,28 @@ describe('the Android project', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
 
-  test.each(['database', 'sharedpref', 'file'])('keeps the %s domain out of a device transfer', (domain) => {
-    const rulesPath = application.$['android:dataExtractionRules'].replace('@', '');
+  test.each(['database', 'sharedpref', 'file'])(
+    'keeps the %s domain out of a device transfer',
+    (domain) => {
+      const rulesPath = application.$['android:dataExtractionRules'].replace('@', '');
 
-    expect(readProjectFile(`${ANDROID_MAIN}/res/${rulesPath}.xml`)).toMatch(
-      new RegExp(`<device-transfer>.*<exclude domain="${domain}" path="\\." />`, 's'),
-    );
-  });
+      expect(readProjectFile(`${ANDROID_MAIN}/res/${rulesPath}.xml`)).toMatch(
+        new RegExp(`<device-transfer>.*<exclude domain="${domain}" path="\\." />`, 's'),
+      );
+    },
+  );
 
   test('allows plain HTTP in debug builds only', () => {
     expect(application.$).not.toHaveProperty('android:usesCleartextTraffic');
-    expect(readProjectFile('android/app/src/debug/AndroidManifest.xml')).toContain('usesCleartextTraffic="true"');
+    expect(readProjectFile('android/app/src/debug/AndroidManifest.xml')).toContain(
+      'usesCleartextTraffic="true"',
+    );
   });
 
   test('raises the size limit of AsyncStorage', () => {
-    expect(readProjectFile('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=256');
+    expect(readProjectFile('android/gradle.properties')).toContain(
+      'AsyncStorage_db_size_in_MB=256',
+    );
   });
 });
 

@@ -3,7 +3,11 @@ import type { SalesRow } from '../../core/contracts/sales';
 import type { SellerAccount } from '../../core/contracts/session';
 import { findMarketplaceByCountry } from '../../core/marketplaces';
 import { initializeTranslations } from '../../src/i18n';
-import { getNowMs, installDeviceServices, type DeviceServices } from '../../src/services/deviceServices';
+import {
+  getNowMs,
+  installDeviceServices,
+  type DeviceServices,
+} from '../../src/services/deviceServices';
 import { salesTable } from '../../src/services/figures/salesTable';
 import { getChannels, saveAccount, useAccountsStore } from '../../src/stores/accountsStore';
 import { restoreStores } from '../../src/stores/restoreStores';
@@ -48,6 +52,7 @@ export async function storeSeller(todayRows: TodayRows, sellerId = 'SELLER1'): P
   saveAccount(buildAccount(Object.keys(todayRows), sellerId));
   for (const channel of getChannels().filter((candidate) => candidate.sellerId === sellerId)) {
     const row = todayRows[channel.marketplace.countryCode];
-    if (row) await salesTable.writeSeries(channel, { start: channel.today, rows: [row] }, getNowMs());
+    if (row)
+      await salesTable.writeSeries(channel, { start: channel.today, rows: [row] }, getNowMs());
   }
 }
