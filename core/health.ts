@@ -41,3 +41,8 @@ export function getRatingChange(history: HealthEntry[], index: number): number |
   const previousRating = history[index + 1]?.rating ?? null;
   return rating === null || previousRating === null ? null : rating - previousRating;
 }
+
+/** Whether a newer report is due for the account that has these marketplace `histories`. */
+export function isHealthDue(histories: HealthEntry[][], nowMs: number): boolean {
+  return histories.every(([latest]) => !latest || nowMs >= getHealthDueAtMs(latest.lastTakenAtMs));
+}

@@ -1,9 +1,12 @@
-import { Readable, pipeline } from 'node:stream';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { OperationError } from '../../../core/errors';
 import { SECOND_MS } from '../../../core/time';
 
 const DEFAULT_TIMEOUT_MS = 120 * SECOND_MS;
+/** A gzipped file is held in memory in its compressed form. */
+const MAX_COMPRESSED_BYTE_COUNT = 100_000_000;
 
 export type ReportDownload = {
   /** A presigned URL. */
@@ -37,7 +40,7 @@ function convertStreamError(cause: unknown): OperationError {
     : createConnectionError(cause);
 }
 
-async function* limitBytes(source: AsyncIterable<Buffer>, maxByteCount: number) {
+async function* limitBytes(source: AsyncIterable<Uint8Array>, maxByteCount: number) {
   let byteCount = 0;
   try {
     for await (const chunk of source) {
@@ -50,9 +53,13 @@ async function* limitBytes(source: AsyncIterable<Buffer>, maxByteCount: number) 
   }
 }
 
+function limitStream(source: AsyncIterable<Uint8Array>, maxByteCount: number): Readable {
+  return Readable.from(limitBytes(source, maxByteCount), { objectMode: false });
+}
+
 /**
  * Sends no API header, since the file host refuses them. A truncated, corrupt or oversized file
- * fails `stream` with an `OperationError`, so it never reads as a short report.
+ * fails the call or `stream` with an `OperationError`, so it never reads as a short report.
  */
 export async function downloadReport(download: ReportDownload): Promise<ReportFile> {
   const { url, isGzipped, maxByteCount, timeoutMs = DEFAULT_TIMEOUT_MS } = download;
@@ -73,9 +80,13 @@ export async function downloadReport(download: ReportDownload): Promise<ReportFi
     throw new ReportTooLargeError(maxByteCount);
   }
 
-  const body = Readable.fromWeb(response.body);
-  // `pipeline` destroys its last stream with any error, which is how `limitBytes` receives it.
-  const bytes = isGzipped ? pipeline(body, createGunzip(), () => {}) : body;
-  const stream = Readable.from(limitBytes(bytes, maxByteCount), { objectMode: false });
-  return { stream, contentType: response.headers.get('content-type') };
+  const contentType = response.headers.get('content-type');
+  if (!isGzipped) return { stream: limitStream(response.body, maxByteCount), contentType };
+
+  // Inflating is far faster than parsing, so a first pass refuses an oversized file quickly.
+  const maxCompressedByteCount = Math.min(maxByteCount, MAX_COMPRESSED_BYTE_COUNT);
+  const chunks = await limitStream(response.body, maxCompressedByteCount).toArray();
+  const inflateChunks = () => limitStream(Readable.from(chunks).pipe(createGunzip()), maxByteCount);
+  await finished(inflateChunks().resume());
+  return { stream: inflateChunks(), contentType };
 }

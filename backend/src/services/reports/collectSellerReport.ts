@@ -5,9 +5,10 @@ import { GET_DOCUMENT_LIMIT, openReportDocument } from '../../amazon/seller/repo
 import { UnreadableReportError } from '../../amazon/seller/reports/reportText';
 import type { BackendContext } from '../../context';
 import type { AccountDocument } from '../../db/accounts';
-import { updateReportQueue, type ReportJob } from '../../db/reportQueues';
+import type { ReportJob } from '../../db/reportQueues';
 import { logFailure } from '../../logFailure';
 import { openSellerConnection } from '../accounts/sellerConnection';
+import { rejectReport } from './rejectReport';
 import { acquireCallToken, getSellerQueueId, type SellerQueue } from './sellerReportDriver';
 
 export type Collection<Content> =
@@ -25,22 +26,6 @@ export function getJobFailure({ detail }: ReportJob<unknown>): ReportFailure {
     ...(lineNumber && { lineNumber: Number(lineNumber) }),
   };
   return reportFailureSchema.safeParse(failure).data ?? { cause: 'fatal' };
-}
-
-/** Stops further downloads of the job's file, and has a new report requested later. */
-async function failReadyJob(
-  context: BackendContext,
-  queueId: string,
-  { reportId }: ReportJob<unknown>,
-  { cause, columnName, lineNumber }: ReportFailure,
-): Promise<void> {
-  await updateReportQueue(context.firestore, queueId, ({ jobs }) => {
-    const job = jobs.find((candidate) => candidate.reportId === reportId);
-    if (!job) return;
-    job.status = 'failed';
-    job.detail = [cause, columnName, lineNumber].join(':');
-    job.dueAtMs = context.getNowMs();
-  });
 }
 
 /** Rethrows an error that is not about the report, such as a revoked grant. */
@@ -65,13 +50,14 @@ export async function collectSellerReport<Spec, Content>(
   context: BackendContext,
   account: AccountDocument,
   { queue, job }: { queue: SellerQueue<Spec>; job: ReportJob<Spec> | undefined },
-  readFile: (file: ReportFile, requestedAtMs: number) => Promise<Content>,
+  readFile: (file: ReportFile) => Promise<Content>,
 ): Promise<Collection<Content>> {
   if (job?.status === 'failed') return { status: 'failed', failure: getJobFailure(job) };
-  if (job?.status !== 'ready' || job.requestedAtMs === null) return { status: 'pending' };
+  if (job?.status !== 'ready' || job.reportId === null || job.requestedAtMs === null)
+    return { status: 'pending' };
 
   const { sellerId } = account;
-  const { detail: documentId, requestedAtMs } = job;
+  const { reportId, detail: documentId, requestedAtMs } = job;
   if (documentId === null) return { status: 'cancelled', requestedAtMs };
   if (!(await acquireCallToken(context, sellerId, GET_DOCUMENT_LIMIT, queue.reserveCount))) {
     return { status: 'pending' };
@@ -79,12 +65,14 @@ export async function collectSellerReport<Spec, Content>(
 
   try {
     const file = await openReportDocument(openSellerConnection(context, account), documentId);
-    return { status: 'collected', requestedAtMs, content: await readFile(file, requestedAtMs) };
+    return { status: 'collected', requestedAtMs, content: await readFile(file) };
   } catch (error) {
     const failure = convertToFailure(error);
     logFailure('collectSellerReport', error);
     if (failure.cause !== 'amazon_unavailable') {
-      await failReadyJob(context, getSellerQueueId(queue, sellerId), job, failure);
+      // Downloading the same file again would only use up the rate limit.
+      const detail = [failure.cause, failure.columnName, failure.lineNumber].join(':');
+      await rejectReport(context, getSellerQueueId(queue, sellerId), reportId, { detail });
     }
     return { status: 'failed', failure };
   }

@@ -1,8 +1,12 @@
 import { HEALTH_QUEUE } from '../health/refreshHealth';
 import type { PollTask } from '../polling/pollTask';
+import { RETURNS_QUEUE } from '../returns/returnsQueue';
 import { advanceSellerQueue } from './sellerReportDriver';
 
 /** Advances the reports that are already queued, so that they are ready when a phone returns. */
 export const pollSellerReports: PollTask = async (context, account) => {
-  return (await advanceSellerQueue(context, account, HEALTH_QUEUE)).nextDueAtMs;
+  const health = await advanceSellerQueue(context, account, HEALTH_QUEUE);
+  const returns = await advanceSellerQueue(context, account, RETURNS_QUEUE);
+  const dueTimesMs = [health, returns].flatMap(({ nextDueAtMs }) => nextDueAtMs ?? []);
+  return dueTimesMs.length > 0 ? Math.min(...dueTimesMs) : null;
 };

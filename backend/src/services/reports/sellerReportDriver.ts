@@ -59,11 +59,11 @@ export function advanceSellerQueue<Spec>(
 ): Promise<QueueProgress<Spec>> {
   const { sellerId } = account;
 
-  async function requestReport(spec: Spec): Promise<string | null> {
+  async function requestReport(spec: Spec, requestedAtMs: number): Promise<string | null> {
     if (!(await acquireCallToken(context, sellerId, CREATE_REPORT_LIMIT, queue.reserveCount))) {
       return null;
     }
-    const specification = queue.specifyReport(spec, account, context.getNowMs());
+    const specification = queue.specifyReport(spec, account, requestedAtMs);
     return createReport(openSellerConnection(context, account), specification);
   }
 

@@ -1,0 +1,30 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { MARKETPLACES } from '../../../../../core/marketplaces';
+import { createDayParser } from './reportValues';
+
+test('a time falls on the day that Intl gives for the marketplace’s zone', () => {
+  const dates = fc.array(
+    fc.date({ min: new Date('2025-01-01'), max: new Date('2028-01-01'), noInvalidDate: true }),
+    { minLength: 50 },
+  );
+  fc.assert(
+    fc.property(fc.constantFrom(...MARKETPLACES), dates, ({ timeZone }, times) => {
+      const parseDay = createDayParser(timeZone);
+      const { format } = new Intl.DateTimeFormat('sv-SE', { timeZone });
+
+      expect(times.map((time) => parseDay(time.toISOString()))).toEqual(times.map(format));
+    }),
+  );
+});
+
+test.each(['03-DEC-2026', '3-DEC-2026', '2026-12-03'])('%s is a day in any zone', (code) => {
+  expect(createDayParser('America/Los_Angeles')(code)).toBe('2026-12-03');
+});
+
+test.each(['', '03/12/2026', '31-NOV-2026', '2026-02-30T10:00:00Z', '2026-12-03T10:00:00'])(
+  '"%s" is not read as a day',
+  (code) => {
+    expect(createDayParser('Europe/London')(code)).toBeNull();
+  },
+);

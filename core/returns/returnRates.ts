@@ -1,0 +1,112 @@
+import type { Channel } from '../channels';
+import { addDays, intersectRanges, listDays, type Day, type DayRange } from '../days';
+import { isDayRequired, type BlocksBySeries, type ReturnsScope } from './returnsScope';
+import { indexBlocks, isMonthlyBlock, sumBlocks, type UnitBlock } from './unitBlocks';
+import { getReportableRange } from './unitReports';
+
+export type ProductReturns = {
+  asin: string;
+  /** The first channel that sold the product, for its title and picture. */
+  channel: Channel;
+  unitsReturned: number;
+  unitsSold: number;
+};
+
+export type AccountReturns = {
+  /** The days that `products` counts: the latest run of days that all three sources cover. */
+  coveredRange: DayRange | null;
+  /** The period's first day that a report could cover and none does yet. */
+  firstMissingDay: Day | null;
+  /** When the least recently refreshed source was requested. */
+  requestedAtMs: number | null;
+  /** Amazon cancelled the FBA report, so `products` counts no FBA return. */
+  lacksFbaReport: boolean;
+  /** A product can appear several times. `mergeProductReturns` adds those up. */
+  products: ProductReturns[];
+};
+
+function listUnknownDays(scope: ReturnsScope, blocksBySeries: BlocksBySeries, days: Day[]): Day[] {
+  const lookups = scope.series.map((series) => ({
+    series,
+    findBlock: indexBlocks(blocksBySeries.get(series.key) ?? []),
+  }));
+  return days.filter((day) =>
+    lookups.some(({ series, findBlock }) => isDayRequired(series, day) && !findBlock(day)),
+  );
+}
+
+function findCoveredRange(days: Day[], unknownDays: Day[], blocks: UnitBlock[]): DayRange | null {
+  const unknownDaySet = new Set(unknownDays);
+  const endIndex = days.findLastIndex((day) => !unknownDaySet.has(day));
+  const gapIndex = days.findLastIndex((day, index) => index < endIndex && unknownDaySet.has(day));
+  let start = days[gapIndex + 1];
+  let end = days[endIndex];
+  if (!start || !end) return null;
+
+  // A month that one source holds as a whole cannot be counted in part.
+  for (const block of blocks.filter(isMonthlyBlock)) {
+    if (block.start < start && start <= block.end) start = addDays(block.end, 1);
+    if (block.start <= end && end < block.end) end = addDays(block.start, -1);
+  }
+  return start <= end ? { start, end } : null;
+}
+
+/** Counts units sold and returned over the same days, so that a partial import skews no rate. */
+export function summarizeReturns(
+  scope: ReturnsScope,
+  blocksBySeries: BlocksBySeries,
+): AccountReturns {
+  const days = listDays(scope.range);
+  const unknownDays = listUnknownDays(scope, blocksBySeries, days);
+  const allBlocks = [...blocksBySeries.values()].flat();
+  const coveredRange = findCoveredRange(days, unknownDays, allBlocks);
+
+  const soldProducts: ProductReturns[] = [];
+  const returnedProducts: ProductReturns[] = [];
+  const seenFingerprints = new Set<string>();
+  const requestTimesMs: number[] = [];
+  for (const { key, source, channel, range: seriesRange } of scope.series) {
+    const range = coveredRange && intersectRanges(coveredRange, seriesRange);
+    const blocks = (blocksBySeries.get(key) ?? []).filter(
+      ({ start, end }) => range && start >= range.start && end <= range.end,
+    );
+    requestTimesMs.push(...blocks.slice(-1).map((block) => block.requestedAtMs));
+
+    for (const [asin, unitCount, fingerprint] of sumBlocks(blocks)) {
+      // The same returns come again if Amazon ignores a report's marketplace filter.
+      if (fingerprint && seenFingerprints.has(fingerprint)) continue;
+      if (fingerprint) seenFingerprints.add(fingerprint);
+      if (source === 'orders')
+        soldProducts.push({ asin, channel, unitsSold: unitCount, unitsReturned: 0 });
+      else returnedProducts.push({ asin, channel, unitsSold: 0, unitsReturned: unitCount });
+    }
+  }
+
+  const firstReportableDay = getReportableRange(scope.today).start;
+  return {
+    coveredRange,
+    firstMissingDay: unknownDays.find((day) => day >= firstReportableDay) ?? null,
+    requestedAtMs: requestTimesMs.length > 0 ? Math.min(...requestTimesMs) : null,
+    lacksFbaReport: allBlocks.some(
+      ({ start, isUnconfirmed }) => isUnconfirmed && start >= firstReportableDay,
+    ),
+    products: [...soldProducts, ...returnedProducts],
+  };
+}
+
+/** One entry per ASIN, the most returned first and then the best selling. */
+export function mergeProductReturns(products: ProductReturns[]): ProductReturns[] {
+  const totalsByAsin = new Map<string, ProductReturns>();
+  for (const product of products) {
+    const total = totalsByAsin.get(product.asin) ?? { ...product, unitsReturned: 0, unitsSold: 0 };
+    total.unitsReturned += product.unitsReturned;
+    total.unitsSold += product.unitsSold;
+    totalsByAsin.set(product.asin, total);
+  }
+  return [...totalsByAsin.values()].sort(
+    (first, second) =>
+      second.unitsReturned - first.unitsReturned ||
+      second.unitsSold - first.unitsSold ||
+      (first.asin < second.asin ? -1 : 1),
+  );
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import {
+  MAX_VALUE_LENGTH,
+  parseStoredValue,
+  readStoredValues,
+  type StoredEntry,
+} from './storedValues';
+
+// Escaping can double a page's length.
+const PAGE_LENGTH = 0.45 * MAX_VALUE_LENGTH;
+
+const pageSchema = z.object({ pageCount: z.int().positive(), json: z.string() });
+
+const getPageKey = (key: string, pageIndex: number) => `${key}:${pageIndex}`;
+
+function readFirstPages(keys: string[]) {
+  return readStoredValues(
+    keys.map((key) => getPageKey(key, 0)),
+    pageSchema,
+  );
+}
+
+/** Reads values that grow with a seller's catalogue. One with a missing page reads as null. */
+export async function readPagedValues<Value>(
+  keys: string[],
+  schema: z.ZodType<Value>,
+): Promise<(Value | null)[]> {
+  const firstPages = await readFirstPages(keys);
+  return Promise.all(
+    keys.map(async (key, index) => {
+      const firstPage = firstPages[index];
+      if (!firstPage) return null;
+      const laterKeys = Array.from({ length: firstPage.pageCount - 1 }, (_, laterIndex) =>
+        getPageKey(key, laterIndex + 1),
+      );
+      const pages = [firstPage, ...(await readStoredValues(laterKeys, pageSchema))];
+      if (pages.includes(null)) return null;
+      return parseStoredValue(pages.map((page) => page?.json).join(''), schema);
+    }),
+  );
+}
+
+/** Splits each value into pages that Android can read back, and removes its surplus old pages. */
+export async function splitIntoPages(entries: StoredEntry[]): Promise<StoredEntry[]> {
+  const firstPages = await readFirstPages(entries.map(([key]) => key));
+  return entries.flatMap(([key, value], index) => {
+    const json = JSON.stringify(value);
+    const pageCount = Math.ceil(json.length / PAGE_LENGTH);
+    const length = Math.max(pageCount, firstPages[index]?.pageCount ?? 0);
+    return Array.from({ length }, (_, pageIndex): StoredEntry => {
+      const pageJson = json.slice(pageIndex * PAGE_LENGTH, (pageIndex + 1) * PAGE_LENGTH);
+      return [getPageKey(key, pageIndex), pageJson ? { pageCount, json: pageJson } : null];
+    });
+  });
+}

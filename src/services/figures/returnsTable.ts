@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import { daySchema } from '../../../core/contracts/primitives';
+import { productUnitsSchema, type UnitCounts } from '../../../core/contracts/returns';
+import { getMonthRange, type Day, type DayRange } from '../../../core/days';
+import type { BlocksBySeries, ReturnsScope } from '../../../core/returns/returnsScope';
+import {
+  getFirstDailyDay,
+  mergeMonthBlocks,
+  type UnitBlock,
+} from '../../../core/returns/unitBlocks';
+import { getStorageKey, getStoredQueryOptions, updateAccountValues } from './accountStorage';
+import { readPagedValues, splitIntoPages } from './pagedValues';
+import type { StoredEntry } from './storedValues';
+
+const TABLE_NAME = 'returns';
+/** Each write also compacts this many months that have become too old to keep by day. */
+const AGED_MONTH_COUNT = 3;
+
+export type StoredReturns = { blocksBySeries: BlocksBySeries; titles: UnitCounts['titles'] };
+
+const monthSchema: z.ZodType<UnitBlock[]> = z.array(
+  z.object({
+    start: daySchema,
+    end: daySchema,
+    requestedAtMs: z.int(),
+    products: z.array(productUnitsSchema),
+    isUnconfirmed: z.boolean().optional(),
+  }),
+);
+const titlesSchema = z.array(z.tuple([z.string(), z.string()]));
+
+const getTitlesKey = (sellerId: string) => getStorageKey([sellerId, TABLE_NAME, 'titles']);
+const getMonthKey = (sellerId: string, seriesKey: string, month: DayRange) =>
+  getStorageKey([sellerId, TABLE_NAME, seriesKey, month.start.slice(0, 7)]);
+
+function listMonths({ start, end }: DayRange): DayRange[] {
+  const months = [];
+  for (
+    let month = getMonthRange(start);
+    month.start <= end;
+    month = getMonthRange(month.start, 1)
+  ) {
+    months.push(month);
+  }
+  return months;
+}
+
+async function readTitles(sellerId: string): Promise<UnitCounts['titles']> {
+  const [titles] = await readPagedValues([getTitlesKey(sellerId)], titlesSchema);
+  return titles ?? [];
+}
+
+/** Reads the blocks of every month that overlaps `range`. A corrupt month has none. */
+export async function readUnitBlocks(
+  sellerId: string,
+  seriesKeys: string[],
+  range: DayRange,
+): Promise<BlocksBySeries> {
+  const months = listMonths(range);
+  const keys = seriesKeys.flatMap((key) =>
+    months.map((month) => getMonthKey(sellerId, key, month)),
+  );
+  const values = await readPagedValues(keys, monthSchema);
+  return new Map(
+    seriesKeys.map((key, index) => {
+      const seriesValues = values.slice(index * months.length, (index + 1) * months.length);
+      return [key, seriesValues.flatMap((blocks) => blocks ?? [])];
+    }),
+  );
+}
+
+async function buildMonthEntries(
+  sellerId: string,
+  [seriesKey, fetchedDays]: [string, UnitBlock[]],
+  today: Day,
+): Promise<StoredEntry[]> {
+  const agedMonths = Array.from({ length: AGED_MONTH_COUNT }, (_, index) =>
+    getMonthRange(getFirstDailyDay(today), -1 - index),
+  );
+  const fetchedMonths = fetchedDays.map(({ start }) => getMonthRange(start));
+  const months = [
+    ...new Map([...agedMonths, ...fetchedMonths].map((month) => [month.start, month])).values(),
+  ];
+  const storedMonths = await readPagedValues(
+    months.map((month) => getMonthKey(sellerId, seriesKey, month)),
+    monthSchema,
+  );
+
+  return months.flatMap((month, index): StoredEntry[] => {
+    const stored = storedMonths[index] ?? [];
+    const fetched = fetchedDays.filter(({ start }) => start >= month.start && start <= month.end);
+    const merged = mergeMonthBlocks(stored, fetched, month, today);
+    const isUnchanged = fetched.length === 0 && merged.length === stored.length;
+    return isUnchanged ? [] : [[getMonthKey(sellerId, seriesKey, month), merged]];
+  });
+}
+
+/** Stores one report. `fetched.blocksBySeries` holds one block for each of its days. */
+export function writeReturns(sellerId: string, fetched: StoredReturns, today: Day): Promise<void> {
+  return updateAccountValues([sellerId, TABLE_NAME], async () => {
+    const monthEntries = await Promise.all(
+      [...fetched.blocksBySeries].map((series) => buildMonthEntries(sellerId, series, today)),
+    );
+    const titles = [...new Map([...fetched.titles, ...(await readTitles(sellerId))])];
+    return splitIntoPages([...monthEntries.flat(), [getTitlesKey(sellerId), titles]]);
+  });
+}
+
+export function getReturnsQueryOptions({ sellerId, series, range }: ReturnsScope) {
+  const seriesKeys = series.map(({ key }) => key);
+  return getStoredQueryOptions(
+    [sellerId, TABLE_NAME, range.start.slice(0, 7), range.end.slice(0, 7), ...seriesKeys],
+    async (): Promise<StoredReturns> => ({
+      blocksBySeries: await readUnitBlocks(sellerId, seriesKeys, range),
+      titles: await readTitles(sellerId),
+    }),
+  );
+}
