@@ -2,12 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PillTabs from '../components/PillTabs';
-import { useAdsSync } from '../hooks/useAdsSync';
-import { useAlertsSync } from '../hooks/useAlertsSync';
-import { useEntitlementSync } from '../hooks/useEntitlementSync';
-import { useHealthSync } from '../hooks/useHealthSync';
-import { useLeaderboardSync } from '../hooks/useLeaderboardSync';
-import { useSalesSync } from '../hooks/useSalesSync';
 import { SHELL_TABS, selectShellTab, useShellTabStore } from '../stores/shellTabStore';
 import { defineStyles } from '../theme';
 import AccountHealthScreen from './AccountHealthScreen';
@@ -16,18 +10,15 @@ import DashboardScreen from './DashboardScreen';
 import FeatureMenuScreen from './FeatureMenuScreen';
 import PushNotice from './shell/PushNotice';
 import StatusStrip from './shell/StatusStrip';
+import { useIsFirstFramePainted } from '../hooks/useIsFirstFramePainted';
+import ShellSyncs from './shell/ShellSyncs';
 
 export default function ShellScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const activeTab = useShellTabStore((state) => state.activeTab);
-  useSalesSync();
-  useAdsSync();
-  useEntitlementSync();
-  useAlertsSync();
-  useHealthSync();
-  useLeaderboardSync();
+  const isFirstFramePainted = useIsFirstFramePainted();
 
   const tabs = SHELL_TABS.map((value) => ({
     value,
@@ -41,6 +32,7 @@ export default function ShellScreen() {
         <StatusStrip />
         <PillTabs tabs={tabs} activeValue={activeTab} onSelect={selectShellTab} />
       </View>
+      {isFirstFramePainted && <ShellSyncs />}
       <PushNotice />
       {activeTab === 'dashboard' && <DashboardScreen />}
       {activeTab === 'analytics' && <AnalyticsScreen />}
