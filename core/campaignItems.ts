@@ -57,13 +57,21 @@ export function searchCampaignItems(items: CampaignItem[], searchText: string): 
   );
 }
 
+export function getVisibleOutcome({ outcome }: CampaignItem): CampaignOutcome | undefined {
+  return outcome?.isDismissed ? undefined : outcome;
+}
+
+export function isUnfinished(item: CampaignItem): boolean {
+  return getVisibleOutcome(item)?.result.ok === false;
+}
+
 export function summarizeLastChange(items: CampaignItem[]): ChangeSummary | null {
-  const outcomes = items.flatMap(({ outcome }) => outcome ?? []);
+  const outcomes = items.flatMap((item) => getVisibleOutcome(item) ?? []);
   if (outcomes.length === 0) return null;
   const { action, submittedAtMs } = outcomes.reduce((latest, outcome) =>
     outcome.submittedAtMs > latest.submittedAtMs ? outcome : latest,
   );
   const changedItems = items.filter(({ outcome }) => outcome?.submittedAtMs === submittedAtMs);
-  const failedItems = changedItems.filter(({ outcome }) => !outcome?.result.ok);
+  const failedItems = changedItems.filter(isUnfinished);
   return { action, successCount: changedItems.length - failedItems.length, failedItems };
 }

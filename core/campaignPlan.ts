@@ -24,6 +24,8 @@ export const campaignOutcomeSchema = z.object({
   /** The values that were sent. Kept only until the change succeeds. */
   bidChanges: z.array(bidChangeSchema),
   result: campaignResultSchema,
+  /** A dismissed outcome is not shown, and still keeps a repeat from compounding. */
+  isDismissed: z.boolean().optional(),
 });
 
 export type CampaignAction = z.infer<typeof campaignActionSchema>;

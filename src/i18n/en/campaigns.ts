@@ -1,9 +1,9 @@
 export const campaigns = {
   title: 'Campaigns',
   search: 'Search campaigns',
+  searchPlaceholder: 'Any part of the name',
   searchHidden: 'Search is off while privacy mode hides campaign names.',
-  marketplace: 'Marketplace',
-  allMarketplaces: 'All',
+  scopes: { label: 'Filter', all: 'All', unfinished: 'Unfinished' },
   selectAll: 'Select all',
   campaignCount_one: '{{formattedCount}} campaign',
   campaignCount_other: '{{formattedCount}} campaigns',
@@ -32,9 +32,7 @@ export const campaigns = {
     action: 'See the plan',
   },
   connectAds: 'Connect ads',
-  reconnectAds: 'Reconnect ads',
   notConnected: 'Connect ads to manage the campaigns of {{storeName}}.',
-  revoked: 'Soldbell no longer has access to the ads of {{storeName}}.',
   lastUpdated: 'Last updated {{time}}.',
   channelError: '{{names}}: {{reason}}',
   emptyStates: {

@@ -47,11 +47,6 @@ export default function BidFields({ form, field, campaignCount, onSubmit }: BidF
 
   return (
     <>
-      <ThemedText color="textMuted">
-        {t(`campaigns.form.${isPercent ? 'percentHint' : 'amountHint'}`, {
-          campaigns: formatCampaignCount(campaignCount),
-        })}
-      </ThemedText>
       {isPercent && (
         <ChoiceChips
           accessibilityLabel={t('campaigns.form.direction')}
@@ -83,6 +78,11 @@ export default function BidFields({ form, field, campaignCount, onSubmit }: BidF
           {t('campaigns.form.limits', limits)}
         </ThemedText>
       )}
+      <ThemedText color="textMuted">
+        {t(`campaigns.form.${isPercent ? 'percentHint' : 'amountHint'}`, {
+          campaigns: formatCampaignCount(campaignCount),
+        })}
+      </ThemedText>
     </>
   );
 }

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ChangePlan } from '../../../core/campaignPlan';
 import StateMessage from '../../components/StateMessage';
-import { ALL_CHANNELS, useCampaignFilter } from '../../hooks/useCampaignFilter';
+import { ALL_SCOPE, useCampaignFilter } from '../../hooks/useCampaignFilter';
 import { useCampaigns } from '../../hooks/useCampaigns';
 import { useCampaignSelection } from '../../hooks/useCampaignSelection';
+import { useRefresh } from '../../hooks/useRefresh';
 import { submitChangePlan } from '../../services/campaigns/submitChangePlan';
 import { refetchCampaigns } from '../../services/campaigns/syncCampaigns';
 import { gaps } from '../../theme';
@@ -40,14 +41,8 @@ export default function CampaignManager() {
   // The form outlives the sheet, so that closing the sheet by accident loses no input.
   const form = useBidForm();
   const [request, setRequest] = useState<ChangeRequest | null>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refresh } = useRefresh(refetchCampaigns);
   const emptyStateName = getEmptyStateName(campaigns);
-
-  async function handleRefresh(): Promise<void> {
-    setIsRefreshing(true);
-    await refetchCampaigns();
-    setIsRefreshing(false);
-  }
 
   function handleClose(): void {
     setRequest(null);
@@ -81,7 +76,7 @@ export default function CampaignManager() {
               <SelectAllRow
                 selection={selection}
                 visibleCount={filter.visibleItems.length}
-                isLoading={campaigns.isLoading && filter.channelKey === ALL_CHANNELS}
+                isLoading={campaigns.isLoading && filter.scope === ALL_SCOPE}
                 isSyncing={campaigns.isSyncing}
               />
             )}
@@ -96,7 +91,7 @@ export default function CampaignManager() {
           />
         }
         refreshing={isRefreshing}
-        onRefresh={handleRefresh}
+        onRefresh={refresh}
         // By default the list scrolls to keep a row in place when a filter changes the rows.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -7,29 +7,28 @@ import { joinChannelNames } from '../../i18n/names';
 import { useStackNavigation } from '../../navigation';
 import { useAccountsStore } from '../../stores/accountsStore';
 import { useAdsConnectionsStore } from '../../stores/adsConnectionsStore';
+import ReconnectBanners from '../dashboard/ReconnectBanners';
 
 type CampaignNoticesProps = { staleChannels: StaleChannel[]; onRetry: () => void };
 
-function AdsConnectionBanners() {
+function ConnectAdsBanners() {
   const { t } = useTranslation();
   const { navigate } = useStackNavigation();
   const accounts = useAccountsStore((state) => state.accounts);
   const connections = useAdsConnectionsStore((state) => state.connections);
-  return accounts.map(({ sellerId, storeName }) => {
-    const connection = connections[sellerId];
-    if (connection && !connection.isRevoked) return null;
-    return (
+  return accounts
+    .filter(({ sellerId }) => !connections[sellerId])
+    .map(({ sellerId, storeName }) => (
       <InlineBanner
         key={sellerId}
-        tone={connection ? 'warning' : 'info'}
-        message={t(connection ? 'campaigns.revoked' : 'campaigns.notConnected', { storeName })}
+        tone="info"
+        message={t('campaigns.notConnected', { storeName })}
         action={{
-          label: t(connection ? 'campaigns.reconnectAds' : 'campaigns.connectAds'),
+          label: t('campaigns.connectAds'),
           onPress: () => navigate('ConnectAds', { sellerId }),
         }}
       />
-    );
-  });
+    ));
 }
 
 /** Says which campaigns are missing or out of date, and why. */
@@ -38,7 +37,8 @@ export default function CampaignNotices({ staleChannels, onRetry }: CampaignNoti
   const nowMs = useCurrentMinuteMs();
 
   const errorCodes = new Set(staleChannels.map(({ errorCode }) => errorCode));
-  // AdsConnectionBanners explains a revocation.
+  // ReconnectBanners explains a revocation.
+  errorCodes.delete('auth_revoked');
   errorCodes.delete('ads_revoked');
   const sentences = [...errorCodes].map((code): string => {
     if (code === 'network') return t('errors.network');
@@ -53,7 +53,8 @@ export default function CampaignNotices({ staleChannels, onRetry }: CampaignNoti
 
   return (
     <>
-      <AdsConnectionBanners />
+      <ReconnectBanners />
+      <ConnectAdsBanners />
       {sentences.length > 0 && (
         <InlineBanner
           tone="warning"

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getVisibleOutcome } from '../../../core/campaignItems';
 import type { CampaignItem } from '../../../core/campaignPlan';
 import Glyph from '../../components/Glyph';
 import LabeledFigure from '../../components/LabeledFigure';
@@ -26,6 +27,7 @@ const CampaignDetails = memo(function CampaignDetails({ item }: { item: Campaign
   const styles = useStyles();
   const { state, budget, defaultBids, isPerClick } = item.campaign;
   const { currency } = item.channel.marketplace;
+  const outcome = getVisibleOutcome(item);
   return (
     <View style={styles.details}>
       <CampaignIdentity
@@ -65,7 +67,7 @@ const CampaignDetails = memo(function CampaignDetails({ item }: { item: Campaign
           {t(`campaigns.lockReasons.${item.lockReason}`)}
         </ThemedText>
       )}
-      {item.outcome && <OutcomeNote outcome={item.outcome} currency={currency} />}
+      {outcome && <OutcomeNote outcome={outcome} currency={currency} />}
     </View>
   );
 });

@@ -1,14 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { summarizeLastChange, type ChangeSummary } from '../../../core/campaignItems';
+import { summarizeLastChange } from '../../../core/campaignItems';
 import type { CampaignItem } from '../../../core/campaignPlan';
 import InlineBanner from '../../components/InlineBanner';
 import ProgressNotice from '../../components/ProgressNotice';
 import type { CampaignSelection } from '../../hooks/useCampaignSelection';
 import { formatCount } from '../../i18n/figures';
-import { dismissOutcomes } from '../../services/campaigns/submitChangePlan';
 import {
   setChangeError,
   useCampaignChangeStore,
@@ -16,14 +15,13 @@ import {
 } from '../../stores/campaignChangeStore';
 import { defineStyles, gaps } from '../../theme';
 import BulkActions from './BulkActions';
-import { formatCampaignCount } from './campaignText';
 import type { ChangeRequest } from './ChangeSheet';
+import LastChangeSummary from './LastChangeSummary';
 
-type RequestHandler = (request: ChangeRequest) => void;
 type ChangeBarProps = {
   items: CampaignItem[];
   selection: CampaignSelection;
-  onRequest: RequestHandler;
+  onRequest: (request: ChangeRequest) => void;
 };
 
 function ChangeProgress({ action, handledCount, totalCount }: RunningChange) {
@@ -37,40 +35,6 @@ function ChangeProgress({ action, handledCount, totalCount }: RunningChange) {
       doneCount={handledCount}
       totalCount={totalCount}
       testID="change-progress"
-    />
-  );
-}
-
-function SummaryBanner({
-  summary,
-  onRequest,
-}: {
-  summary: ChangeSummary;
-  onRequest: RequestHandler;
-}) {
-  const { t } = useTranslation();
-  const { action, successCount, failedItems } = summary;
-  const hasFailures = failedItems.length > 0;
-  const retryItems = failedItems.filter(({ lockReason }) => lockReason === null);
-  const message = t(`campaigns.summary.${hasFailures ? 'someChanged' : 'allChanged'}`, {
-    successCount: formatCount(successCount),
-    campaigns: formatCampaignCount(successCount + failedItems.length),
-  });
-  const retryAction = {
-    label: t('common.retry'),
-    onPress: () => onRequest({ items: retryItems, action }),
-    testID: 'retry-changes',
-  };
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
-
-  return (
-    <InlineBanner
-      tone={hasFailures ? 'warning' : 'success'}
-      message={message}
-      action={retryItems.length > 0 ? retryAction : undefined}
-      onDismiss={dismissOutcomes}
-      testID="change-summary"
     />
   );
 }
@@ -95,7 +59,7 @@ export default function ChangeBar({ items, selection, onRequest }: ChangeBarProp
         />
       );
     const summary = summarizeLastChange(items);
-    return summary && <SummaryBanner summary={summary} onRequest={onRequest} />;
+    return summary && <LastChangeSummary summary={summary} onRequest={onRequest} />;
   }
 
   const content = renderContent();

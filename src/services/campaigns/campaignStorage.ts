@@ -24,12 +24,16 @@ const getPath = ({ sellerId, marketplace }: Channel): StoragePath => [
 const getListKey = (channel: Channel) => getStorageKey([...getPath(channel), 'list']);
 const getOutcomesKey = (channel: Channel) => getStorageKey([...getPath(channel), 'outcomes']);
 
+async function readOutcomes(channel: Channel): Promise<CampaignOutcome[]> {
+  return (await readSplitValue(getOutcomesKey(channel), z.array(campaignOutcomeSchema))) ?? [];
+}
+
 async function readStoredCampaigns(channel: Channel): Promise<StoredCampaigns> {
   const [list, outcomes] = await Promise.all([
     readSplitValue(getListKey(channel), campaignListSchema),
-    readSplitValue(getOutcomesKey(channel), z.array(campaignOutcomeSchema)),
+    readOutcomes(channel),
   ]);
-  return { list, outcomes: outcomes ?? [] };
+  return { list, outcomes };
 }
 
 export function getCampaignsQueryOptions(channel: Channel) {
@@ -69,8 +73,11 @@ export function writeOutcomes(channel: Channel, newOutcomes: CampaignOutcome[]):
   });
 }
 
-export function clearOutcomes(channel: Channel): Promise<void> {
-  return updateAccountValues(getPath(channel), () =>
-    createSplitEntries(getOutcomesKey(channel), null),
-  );
+export function dismissChannelOutcomes(channel: Channel): Promise<void> {
+  return updateAccountValues(getPath(channel), async () => {
+    const failures = (await readOutcomes(channel))
+      .filter(({ result }) => !result.ok)
+      .map((outcome) => ({ ...outcome, isDismissed: true }));
+    return createSplitEntries(getOutcomesKey(channel), failures.length > 0 ? failures : null);
+  });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   MAX_VALUE_LENGTH,
+  parseStoredValue,
   readStoredValue,
   readStoredValues,
   type StoredEntry,
@@ -44,9 +45,5 @@ export async function readSplitValue<Value>(
 ): Promise<Value | null> {
   const parts = await readStoredValues(await readPartKeys(key), z.string());
   if (parts.length === 0 || parts.includes(null)) return null;
-  try {
-    return schema.parse(JSON.parse(parts.join('')));
-  } catch {
-    return null;
-  }
+  return parseStoredValue(parts.join(''), schema);
 }

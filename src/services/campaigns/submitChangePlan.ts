@@ -18,7 +18,7 @@ import {
 } from '../../stores/campaignChangeStore';
 import { getNowMs } from '../deviceServices';
 import { queryClient } from '../queryClient';
-import { clearOutcomes, writeOutcomes } from './campaignStorage';
+import { dismissChannelOutcomes, writeOutcomes } from './campaignStorage';
 import { getCampaignReference } from './fetchBidPlan';
 import { streamCampaignOperation } from './streamCampaignOperation';
 import { getCampaignSyncKey } from './syncCampaigns';
@@ -114,7 +114,7 @@ export async function submitChangePlan(plan: ChangePlan): Promise<void> {
 
 export async function dismissOutcomes(): Promise<void> {
   try {
-    await Promise.all(getChannels().map(clearOutcomes));
+    await Promise.all(getChannels().map(dismissChannelOutcomes));
   } catch (error) {
     setChangeError(getErrorCode(error));
   }

@@ -1,0 +1,101 @@
+import {
+  createCampaign,
+  createCampaignScenario,
+  fetchSimulatorCampaigns,
+} from '../support/campaigns';
+import { refundSubscription } from '../support/subscription';
+import { expectAccessible, expectNoClippedText } from './assertions';
+import { openCampaigns } from './campaignSteps';
+import { expect, test } from './fixtures';
+
+const adGroups = [
+  { id: 'a', defaultBid: '0.40' },
+  { id: 'b', defaultBid: '11.35' },
+];
+const scenario = createCampaignScenario([
+  createCampaign('1', { name: 'Skillet exact', marketplace: 'GB' }),
+  createCampaign('2', { name: 'Skillet, top of search and product pages, autumn', adGroups }),
+  createCampaign('3', { name: 'Wok' }),
+  createCampaign('4', { marketplace: 'FR' }),
+  createCampaign('5', { state: 'ARCHIVED' }),
+]);
+
+test.use({ viewport: { width: 320, height: 900 } });
+
+test('Select all skips view-only and archived campaigns, which say why', async ({ app, page }) => {
+  await openCampaigns(app, scenario);
+
+  await page.getByTestId('select-all').click();
+
+  await expect(page.getByTestId('selected-count')).toHaveText('3 selected');
+  await expect(page.getByTestId('campaign-row')).toContainText([
+    '£0.50',
+    '€0.40 – €11.35',
+    '€0.50',
+    'View only',
+    'no changes to an archived campaign',
+  ]);
+  await expectNoClippedText(page);
+  await expectAccessible(page);
+});
+
+test('Pause reaches only the selected campaigns that the filter and search show', async ({
+  app,
+  page,
+  control,
+}) => {
+  await openCampaigns(app, scenario);
+  await page.getByTestId('select-all').click();
+  await page.getByRole('radio', { name: 'Germany' }).click();
+  await page.getByLabel('Search campaigns').fill('skillet');
+
+  await page.getByTestId('pause-campaigns').click();
+  await page.getByTestId('confirm-changes').click();
+
+  await expect(page.getByTestId('campaign-state').filter({ visible: true })).toHaveText(['Paused']);
+  const campaigns = await fetchSimulatorCampaigns(control);
+  expect(campaigns.filter(({ state }) => state === 'PAUSED')).toMatchObject([{ id: '2' }]);
+});
+
+test('the list is readable after an offline launch', async ({ app, page }) => {
+  await openCampaigns(app, scenario);
+  await expect(page.getByText('5 campaigns')).toBeVisible();
+
+  await app.goOffline();
+  await app.launch();
+  await app.openMenuItem('campaigns');
+
+  await expect(page.getByTestId('campaign-row')).toHaveCount(5);
+  await expect(page.getByTestId('banner-stale')).toContainText('Last updated');
+});
+
+test('privacy mode masks names in the list and the review, and offers no search', async ({
+  app,
+  page,
+}) => {
+  await openCampaigns(app, scenario);
+  await expect(page.getByText('Skillet exact')).toBeVisible();
+  await page.getByTestId('back').click();
+  await app.openMenuItem('settings');
+  await page.getByTestId('privacy-toggle').click();
+  await page.getByTestId('back').click();
+
+  await app.openMenuItem('campaigns');
+  await page.getByTestId('select-all').click();
+  await page.getByTestId('pause-campaigns').click();
+
+  await expect(page.getByTestId('planned-change').first()).toContainText('Campaign #1');
+  await expect(page.getByTestId('campaign-search')).toHaveCount(0);
+  expect(await page.content()).not.toMatch(/Skillet|Wok|Kitchen/);
+});
+
+test('a refunded subscription locks the open screen', async ({ app, page, control }) => {
+  await openCampaigns(app, scenario);
+  await expect(page.getByText('5 campaigns')).toBeVisible();
+
+  await refundSubscription(control);
+  await app.returnToForeground();
+
+  await expect(page.getByText('Campaigns needs Soldbell Pro')).toBeVisible();
+  await expect(page.getByTestId('campaign-row')).toHaveCount(0);
+});
