@@ -1,6 +1,6 @@
 import { createCampaign, createCampaignScenario, fetchSimulatorBids } from '../support/campaigns';
 import { expectAccessible } from './assertions';
-import { openCampaigns, reviewPercentChange, submitBidForm } from './campaignSteps';
+import { getCampaignRow, openCampaigns, reviewPercentChange, submitBidForm } from './campaignSteps';
 import { expect, test } from './fixtures';
 
 const campaign = createCampaign('1', { targetBids: ['0.80'] });
@@ -140,7 +140,8 @@ test('a bid changed after the sheet opened is reported on its row', async ({
 
   await page.getByTestId('confirm-changes').click();
 
-  await expect(page.getByTestId('campaign-outcome')).toContainText(['Success', 'Someone changed']);
+  await expect(getCampaignRow(page, 'Kitchen 1')).toContainText('Success');
+  await expect(getCampaignRow(page, 'Kitchen 2')).toContainText('Someone changed a bid');
   await page.getByRole('radio', { name: 'Unfinished' }).click();
   await expect(page.getByTestId('campaign-bid').filter({ visible: true })).toHaveText(['€0.70']);
 });

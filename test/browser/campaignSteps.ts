@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { ScenarioInput } from '../../dev/simulator/scenario';
 import type { AppDriver } from './AppDriver';
 
@@ -7,6 +7,11 @@ export async function openCampaigns(app: AppDriver, scenario: ScenarioInput): Pr
   await app.signIn(scenario, { connectAds: true });
   await app.openMenuItem('campaigns');
   await app.page.getByTestId('purchase').click();
+}
+
+/** The list recycles its rows, so their order in the document is arbitrary. */
+export function getCampaignRow(page: Page, name: string): Locator {
+  return page.getByTestId('campaign-row').filter({ hasText: name });
 }
 
 export async function submitBidForm(page: Page, text: string): Promise<void> {

@@ -147,7 +147,7 @@ export const campaigns = {
       refused: 'Amazon refused the change.',
       not_applied: 'Amazon accepted the change but did not apply the new value.',
       unconfirmed:
-        'No answer came back, so the change may have been made. Trying again never applies it twice.',
+        'No confirmation came back, so the change may have gone through. Trying again never applies it twice.',
     },
   },
 };

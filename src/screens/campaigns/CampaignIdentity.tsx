@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
   identity: { gap: gaps.tight },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: gaps.small },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: gaps.tight },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });
