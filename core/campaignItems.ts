@@ -6,7 +6,7 @@ import { DAY_MS } from './time';
 const OUTCOME_LIFETIME_MS = DAY_MS;
 
 export type StoredCampaigns = { list: CampaignList | null; outcomes: CampaignOutcome[] };
-export type ChannelCampaigns = StoredCampaigns & { channel: Channel };
+type ChannelCampaigns = StoredCampaigns & { channel: Channel };
 
 export type ChangeSummary = {
   action: CampaignAction;

@@ -48,7 +48,7 @@ export type PlannedChange = {
   isResumed: boolean;
 };
 
-export type ExclusionCause =
+type ExclusionCause =
   | { reason: 'noBids' | 'unchanged' | 'notPerClick' }
   | {
       reason: 'belowMinimum' | 'aboveMaximum' | 'aboveBudget';

@@ -5,7 +5,7 @@ import { writeCampaignList } from './campaignStorage';
 import { streamCampaignOperation } from './streamCampaignOperation';
 
 /** The error of each marketplace that could not be fetched, by channel key. */
-export type CampaignSyncErrors = Partial<Record<string, ErrorCode>>;
+type CampaignSyncErrors = Partial<Record<string, ErrorCode>>;
 
 const CAMPAIGN_SYNC_KEY = [SYNC_KEY, 'campaigns'];
 

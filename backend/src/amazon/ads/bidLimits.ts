@@ -41,7 +41,7 @@ const responseSchema = z.object({
 });
 
 /** One marketplace's validation configurations, by program type. */
-export type BidConfigurations = z.infer<typeof programsSchema>;
+type BidConfigurations = z.infer<typeof programsSchema>;
 
 export async function fetchBidConfigurations(
   connection: AdsConnection,

@@ -42,11 +42,10 @@ const campaignSchema = z
   })
   .transform(({ campaignId, ...campaign }) => ({ id: campaignId, ...campaign }));
 
-/** Reads the campaigns of one ad product: those in `campaignIds`, or all of them. */
-export async function queryCampaigns(
+async function queryCampaigns(
   connection: AdsConnection,
   { profileId, marketplaceId }: AdsProfile,
-  filter: { adProduct: AdProduct; states: readonly CampaignState[]; campaignIds?: string[] },
+  filter: { adProduct: AdProduct; states: readonly CampaignState[] },
 ): Promise<AdsCampaign[]> {
   const { currency } = getMarketplace(marketplaceId);
   const campaigns = await queryEntities(
