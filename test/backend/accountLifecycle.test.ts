@@ -1,5 +1,7 @@
 import { describe, expect } from 'vitest';
-import { enqueueReports } from '../../backend/src/services/reports/enqueueReports';
+import { SALES_BUCKETS_USD } from '../../core/leaderboard/salesBucket';
+import { SELLER_ID, alertScenario, enableAlerts, placeOrder } from '../support/alerts';
+import type { TestStack } from '../support/testStack';
 import { getStore } from '../../dev/simulator/stores';
 import {
   connectNewPhone,
@@ -14,6 +16,19 @@ import { test } from './fixtures';
 const CLEANUP_MINUTES = 65;
 const revocation = { code: 'auth_revoked' };
 const usAccountResponse = { account: { sellerId: US_SELLER_ID } };
+
+/** Loads a scenario of its own, and creates every kind of document that a phone can cause. */
+async function connectPhoneWithAllFeatures(stack: TestStack) {
+  await stack.control.loadScenario(alertScenario);
+  const phone = await connectNewPhone(stack, SELLER_ID);
+  await phone.connectAds(SELLER_ID);
+  await subscribePhone(stack, phone);
+  await phone.callOperation('joinLeaderboard', { handle: 'Heron', periodKey: '2027-01', salesBucketUsd: SALES_BUCKETS_USD[0] });
+  await enableAlerts(stack, phone, { sale: ['DE'], health: ['DE'], spendLimitsMinor: { DE: 100 } });
+  await placeOrder(stack);
+  await stack.control.advanceClock(4);
+  return phone;
+}
 
 test.beforeEach(async ({ stack, phone }) => {
   await stack.control.loadScenario(twoSellers);
@@ -108,36 +123,33 @@ describe('signOutOtherPhones', () => {
     expect(await phone.refreshAccount(US_SELLER_ID)).toMatchObject(usAccountResponse);
   });
 
-  test('leaves no document about a phone that held nothing else', async ({ stack, phone }) => {
-    const otherPhone = await connectNewPhone(stack, US_SELLER_ID);
-    await otherPhone.connectAds(US_SELLER_ID);
+  test('leaves no document about a phone that held nothing else', async ({ stack }) => {
+    const otherPhone = await connectPhoneWithAllFeatures(stack);
+    const phone = await connectNewPhone(stack, SELLER_ID);
 
-    await phone.callOperation('signOutOtherPhones', { sellerId: US_SELLER_ID });
+    await phone.callOperation('signOutOtherPhones', { sellerId: SELLER_ID });
 
     expect(await serializeAllDocuments(stack)).not.toContain(otherPhone.userId);
   });
 });
 
 describe('disconnectAccount', () => {
-  test('by the last holder deletes all that names the account or its user', async ({
-    stack,
-    phone,
-  }) => {
-    const context = await stack.createContext();
-    await phone.connectAds(US_SELLER_ID);
-    await subscribePhone(stack, phone);
-    await enqueueReports(context, { queueId: 'queue', sellerId: US_SELLER_ID }, [
-      { key: 'job', spec: {}, priority: 0 },
-    ]);
+  test('by the last holder deletes all that names the account or its user', async ({ stack }) => {
+    const phone = await connectPhoneWithAllFeatures(stack);
+
+    await phone.disconnectAccount(SELLER_ID);
+
+    const documentsJson = await serializeAllDocuments(stack);
+    expect(documentsJson).not.toContain(SELLER_ID);
+    expect(documentsJson).not.toContain(phone.userId);
+  });
+
+  test('of the last account deletes the Firebase user', async ({ stack, phone }) => {
+    const { auth } = await stack.createContext();
 
     await phone.disconnectAccount(US_SELLER_ID);
 
-    const documentsJson = await serializeAllDocuments(stack);
-    expect(documentsJson).not.toContain(US_SELLER_ID);
-    expect(documentsJson).not.toContain(phone.userId);
-    await expect(context.auth.getUser(phone.userId)).rejects.toMatchObject({
-      code: 'auth/user-not-found',
-    });
+    await expect(auth.getUser(phone.userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   });
 
   test('keeps the account for another holder', async ({ stack, phone }) => {

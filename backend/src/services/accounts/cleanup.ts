@@ -3,6 +3,7 @@ import type { BackendContext } from '../../context';
 import { decryptText, encryptText } from '../../crypto/keyring';
 import { getAccountReference, listHeldAccounts, readAccount } from '../../db/accounts';
 import { deleteAdsGrant } from '../../db/adsGrants';
+import { deleteAlertData } from '../../db/alertRecipients';
 import {
   createCleanupJob,
   deleteCleanupJob,
@@ -43,15 +44,15 @@ async function deleteUnusedData(
 ): Promise<void> {
   const { firestore } = context;
   const account = await readAccount(firestore, sellerId);
-  const formerHolderIds = userIds.filter((userId) => !account?.holderIds.includes(userId));
-  const accountDeletions = account
-    ? formerHolderIds.map((userId) => deleteAdsGrant(firestore, sellerId, userId))
-    : [
-        deleteSubcollections(getAccountReference(firestore, sellerId)),
-        leaveReportQueues(firestore, sellerId),
-      ];
-  const userDeletions = formerHolderIds.map((userId) => deleteUserIfUnused(context, userId));
-  await Promise.all([...accountDeletions, ...userDeletions]);
+  if (!account) {
+    await deleteSubcollections(getAccountReference(firestore, sellerId));
+    await leaveReportQueues(firestore, sellerId);
+  }
+  for (const userId of userIds.filter((id) => !account?.holderIds.includes(id))) {
+    await deleteAdsGrant(firestore, sellerId, userId);
+    await deleteAlertData(firestore, sellerId, userId);
+    await deleteUserIfUnused(context, userId);
+  }
 }
 
 /**
