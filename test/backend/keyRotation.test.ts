@@ -61,3 +61,12 @@ test('a phone that returns after its user and key are gone is asked to reconnect
 
   await expect(phone.resumeSession()).rejects.toMatchObject({ code: 'auth_revoked' });
 });
+
+test('a seller can sign in again after a leaked key is replaced', async ({ stack, phone }) => {
+  stack.contextOverrides.keyring = [{ ...newKey, id: oldKey.id }];
+  await expect(phone.resumeSession()).rejects.toMatchObject({ code: 'auth_revoked' });
+
+  await phone.connectSeller(US_SELLER_ID);
+
+  expect((await phone.refreshAccount(US_SELLER_ID)).account.sellerId).toBe(US_SELLER_ID);
+});

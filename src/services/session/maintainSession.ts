@@ -15,10 +15,12 @@ export async function runSessionMaintenance(): Promise<void> {
 
 /** Call this once the stores are restored and the navigator is ready. */
 export function maintainSession(): Unsubscribe {
-  const linkSubscription = addEventListener('url', ({ url }) => void handleSignInLink(url));
+  // These reject only if secure storage is unreadable, which the next sign-in reports.
+  const handleLink = (url: string) => handleSignInLink(url).catch(() => {});
+  const linkSubscription = addEventListener('url', ({ url }) => handleLink(url));
   // Unlike getInitialURL, this has the link that restarts an Android activity whose process died.
-  const launchUrl = getLinkingURL() ?? '';
-  void Promise.allSettled([handleSignInLink(launchUrl), reportInterruptedSignIn()]);
+  void handleLink(getLinkingURL() ?? '');
+  reportInterruptedSignIn().catch(() => {});
 
   const runMaintenance = () => void runSessionMaintenance();
   runMaintenance();
