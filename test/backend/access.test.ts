@@ -85,7 +85,10 @@ async function createCallers(stack: TestStack): Promise<Record<CallerName, TestP
 }
 
 const test = baseTest.extend<{ callers: Record<CallerName, TestPhone> }>({
-  callers: [async ({ fileStack }, provide) => provide(await createCallers(fileStack)), { scope: 'file' }],
+  callers: [
+    async ({ fileStack }, provide) => provide(await createCallers(fileStack)),
+    { scope: 'file' },
+  ],
 });
 
 test('the table lists every operation', () => {
@@ -113,17 +116,27 @@ describe.for<CallerName>(['anonymous', 'otherUser', 'signedOut'])('the %s caller
   test.for(cases.filter(({ expectedCode }) => expectedCode))(
     'gets $expectedCode from $name',
     async ({ name, request, expectedCode }, { callers }) => {
-      await expect(callers[callerName].callOperation(name, request)).rejects.toMatchObject({ code: expectedCode });
+      await expect(callers[callerName].callOperation(name, request)).rejects.toMatchObject({
+        code: expectedCode,
+      });
     },
   );
 
-  test('gets no session from the other operations, and cannot change the account', async ({ stack, callers }) => {
+  test('gets no session from the other operations, and cannot change the account', async ({
+    stack,
+    callers,
+  }) => {
     const account = stack.firestore.doc(`accounts/${sellerId}`);
-    const readAccountData = async () => [(await account.get()).data(), await readAllDocuments(account)];
+    const readAccountData = async () => [
+      (await account.get()).data(),
+      await readAllDocuments(account),
+    ];
     const previousData = await readAccountData();
 
     for (const { name, request } of cases.filter(({ expectedCode }) => !expectedCode)) {
-      const outcome = await callers[callerName].callOperation(name, { ...request, sellerId }).catch((error) => error);
+      const outcome = await callers[callerName]
+        .callOperation(name, { ...request, sellerId })
+        .catch((error) => error);
       expect(outcome, name).not.toHaveProperty('customToken');
     }
 
@@ -131,8 +144,12 @@ describe.for<CallerName>(['anonymous', 'otherUser', 'signedOut'])('the %s caller
   });
 });
 
-test('a signed-out phone cannot resume with its sealed token', async ({ callers: { signedOut } }) => {
+test('a signed-out phone cannot resume with its sealed token', async ({
+  callers: { signedOut },
+}) => {
   const sealedTokens = [signedOut.sealedTokens.get(sellerId)];
 
-  await expect(signedOut.callOperation('resumeSession', { sealedTokens })).rejects.toMatchObject({ code: 'auth_revoked' });
+  await expect(signedOut.callOperation('resumeSession', { sealedTokens })).rejects.toMatchObject({
+    code: 'auth_revoked',
+  });
 });

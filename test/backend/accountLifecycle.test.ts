@@ -1,8 +1,7 @@
 import { describe, expect } from 'vitest';
 import { SALES_BUCKETS_USD } from '../../core/leaderboard/salesBucket';
-import { SELLER_ID, alertScenario, enableAlerts, placeOrder } from '../support/alerts';
-import type { TestStack } from '../support/testStack';
 import { getStore } from '../../dev/simulator/stores';
+import { SELLER_ID, alertScenario, enableAlerts, placeOrder } from '../support/alerts';
 import {
   connectNewPhone,
   readAllDocuments,
@@ -10,6 +9,7 @@ import {
   serializeAllDocuments,
 } from '../support/serverData';
 import { DAY_MINUTES, subscribePhone } from '../support/subscription';
+import type { TestStack } from '../support/testStack';
 import { JP_SELLER_ID, US_SELLER_ID, twoSellers, usAccount } from '../support/twoSellers';
 import { test } from './fixtures';
 
@@ -23,7 +23,11 @@ async function connectPhoneWithAllFeatures(stack: TestStack) {
   const phone = await connectNewPhone(stack, SELLER_ID);
   await phone.connectAds(SELLER_ID);
   await subscribePhone(stack, phone);
-  await phone.callOperation('joinLeaderboard', { handle: 'Heron', periodKey: '2027-01', salesBucketUsd: SALES_BUCKETS_USD[0] });
+  await phone.callOperation('joinLeaderboard', {
+    handle: 'Heron',
+    periodKey: '2027-01',
+    salesBucketUsd: SALES_BUCKETS_USD[0],
+  });
   await enableAlerts(stack, phone, { sale: ['DE'], health: ['DE'], spendLimitsMinor: { DE: 100 } });
   await placeOrder(stack);
   await stack.control.advanceClock(4);

@@ -87,8 +87,17 @@ describe('the ads consent', () => {
     expect((await otherPhone.refreshAccount(US_SELLER_ID)).adsConnection).toBeNull();
   });
 
-  test('stores no token for an account that was disconnected meanwhile', async ({ stack, phone }) => {
-    const grant = { userId: phone.userId, encryptedRefreshToken: 'token', consentedAtMs: 0, revokedAtMs: null, profiles: [] };
+  test('stores no token for an account that was disconnected meanwhile', async ({
+    stack,
+    phone,
+  }) => {
+    const grant = {
+      userId: phone.userId,
+      encryptedRefreshToken: 'token',
+      consentedAtMs: 0,
+      revokedAtMs: null,
+      profiles: [],
+    };
     await phone.disconnectAccount(US_SELLER_ID);
 
     expect(await saveAdsGrant(stack.firestore, US_SELLER_ID, grant)).toBe(false);

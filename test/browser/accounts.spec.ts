@@ -21,7 +21,11 @@ async function confirmAccountAction(app: AppDriver, sellerId: string, name: stri
   await app.page.getByTestId('confirm-account-action').click();
 }
 
-test('a revoked account keeps its figures under a banner while another keeps syncing', async ({ app, page, control }) => {
+test('a revoked account keeps its figures under a banner while another keeps syncing', async ({
+  app,
+  page,
+  control,
+}) => {
   await app.signIn(twoSellers);
   await control.revokeGrant(JP_SELLER_ID);
   await control.addRows({ orders: [{ ...usOrder, id: '3' }] });
@@ -44,7 +48,11 @@ test('reconnecting as a different seller changes nothing', async ({ app, page, c
   await expectHeadline(page, usHeadline);
 });
 
-test('a phone that another phone signed out reconnects from the banner', async ({ app, page, stack }) => {
+test('a phone that another phone signed out reconnects from the banner', async ({
+  app,
+  page,
+  stack,
+}) => {
   await app.signIn(usSeller);
   const otherPhone = await connectNewPhone(stack, US_SELLER_ID);
   await otherPhone.callOperation('signOutOtherPhones', { sellerId: US_SELLER_ID });
@@ -70,7 +78,11 @@ test('Settings signs out the other phones', async ({ app, page, stack }) => {
   await expectNoClippedText(page);
 });
 
-test('a nearly year-old ads consent asks to reconnect ads alone', async ({ app, page, control }) => {
+test('a nearly year-old ads consent asks to reconnect ads alone', async ({
+  app,
+  page,
+  control,
+}) => {
   await app.signIn(usSeller, { connectAds: true });
 
   await control.jumpClock(350 * DAY_MINUTES);
@@ -80,7 +92,11 @@ test('a nearly year-old ads consent asks to reconnect ads alone', async ({ app, 
   await expect(page.getByTestId('banner-reconnect')).toHaveCount(0);
 });
 
-test('a marketplace that opens and advertises later appears within a day', async ({ app, page, control }) => {
+test('a marketplace that opens and advertises later appears within a day', async ({
+  app,
+  page,
+  control,
+}) => {
   await app.signIn(usSeller, { connectAds: true });
   await control.addRows({
     accounts: [{ ...usAccount, marketplaces: ['US', 'CA'] }],
@@ -95,7 +111,11 @@ test('a marketplace that opens and advertises later appears within a day', async
   await expect(page.getByTestId('headline-spend-CAD')).toHaveText('CA$3.00');
 });
 
-test('a disconnect wipes one account, and a sync in flight writes nothing back', async ({ app, page, stack }) => {
+test('a disconnect wipes one account, and a sync in flight writes nothing back', async ({
+  app,
+  page,
+  stack,
+}) => {
   await app.signIn(twoSellers);
   const releaseResponses: (() => Promise<void>)[] = [];
   await page.route('**/api/streamSales', async (route) => {
@@ -117,7 +137,11 @@ test('a disconnect wipes one account, and a sync in flight writes nothing back',
   expect((await stack.firestore.doc(`accounts/${JP_SELLER_ID}`).get()).exists).toBe(false);
 });
 
-test('an offline disconnect wipes the figures at once and the token when back online', async ({ app, page, stack }) => {
+test('an offline disconnect wipes the figures at once and the token when back online', async ({
+  app,
+  page,
+  stack,
+}) => {
   await app.signIn(usSeller);
   await app.goOffline();
 

@@ -30,7 +30,7 @@ export const settings = {
       'This erases the figures and sign-in of {{storeName}} from this phone. Our server deletes its access too, unless another phone uses it.',
     history: 'If you connect again, Amazon sends only the last two years.',
     subscription:
-      'Disconnecting does not cancel your subscription. Use “Manage subscription” in Settings for that.',
+      'Disconnecting does not cancel your subscription. If you have one, you can cancel it in your phone’s app store.',
   },
   about: 'About',
   dataPromise:
