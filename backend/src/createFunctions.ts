@@ -2,10 +2,10 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest, type HttpsOptions } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { BackendContext } from './context';
-import { POLL_JOB_PATH, createPollJobs, deletePollJob } from './db/pollSchedule';
+import { POLL_JOB_PATH, createPollJobs } from './db/pollSchedule';
 import { dispatchOperation } from './routes/dispatchOperation';
 import { handleOauthRequest } from './routes/oauthRoutes';
-import { POLL_TIMEOUT_SECONDS, pollAccount } from './services/polling/pollAccount';
+import { POLL_TIMEOUT_SECONDS, runPollJob } from './services/polling/pollAccount';
 import { runPollTick } from './services/polling/runPollTick';
 
 export type BackendServices = {
@@ -34,12 +34,8 @@ export function createFunctions({ secrets, createContext }: BackendServices) {
     // One invocation per account, so that a slow seller delays no other.
     pollJob: onDocumentCreated(
       { document: POLL_JOB_PATH, secrets, memory: '512MiB', timeoutSeconds: POLL_TIMEOUT_SECONDS },
-      async ({ params }) => {
-        const context = await createContext();
-        const tickMs = Number(params.tickMs);
-        await pollAccount(context, params.sellerId, tickMs);
-        await deletePollJob(context.firestore, params.sellerId, tickMs);
-      },
+      async ({ params }) =>
+        runPollJob(await createContext(), params.sellerId, Number(params.tickMs)),
     ),
   };
 }

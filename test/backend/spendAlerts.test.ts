@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { requestPoll } from '../../backend/src/db/pollSchedule';
 import { SELLER_ID, alertScenario, enableAlerts, listPushes, pollSpendOf } from '../support/alerts';
 import { TestPhone } from '../support/testPhone';
 import { test } from './fixtures';
@@ -79,4 +80,27 @@ test('a revoked ads grant sends one push to say that spend alerts have stopped',
   expect(await listPushes(stack)).toMatchObject([
     { kind: 'reconnect', title: 'Ad spend alerts have stopped' },
   ]);
+});
+
+test('a revoked seller grant stops spend alerts too', async ({ stack }) => {
+  await stack.control.revokeGrant(SELLER_ID);
+
+  await pollSpendOf(stack, '50.00');
+  await pollSpendOf(stack, '100.00');
+
+  expect(await listPushes(stack)).toMatchObject([
+    { kind: 'reconnect', title: 'Alerts have stopped' },
+  ]);
+});
+
+test('a poll requested for a report does not check spend ahead of its 15 minutes', async ({
+  stack,
+}) => {
+  await stack.control.advanceClock(1);
+
+  await requestPoll(stack.firestore, SELLER_ID, stack.simulator.getNowMs());
+  await stack.control.advanceClock(1);
+
+  // One call for each of the two marketplaces.
+  expect(await stack.control.listCalls('/budget/usage')).toHaveLength(2);
 });

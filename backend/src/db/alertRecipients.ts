@@ -18,6 +18,7 @@ export type AlertRecipient = {
   localeTag: string;
   /** When the sale alert was turned on. Earlier orders are not pushed. */
   saleEnabledAtMs: ByMarketplace<number>;
+  spendDueAtMs: number;
   spendCounters: ByMarketplace<SpendCounter>;
   lastSeenHealth: ByMarketplace<HealthSnapshot>;
   /** The `revokedAtMs` of the last grant of each kind whose revocation was pushed. */

@@ -1,11 +1,13 @@
 import type { SpendEstimate } from '../../../../core/contracts/ads';
-import { getErrorCode } from '../../../../core/errors';
 import type { MarketplaceId } from '../../../../core/marketplaces';
 import { MINUTE_MS } from '../../../../core/time';
+import { requestAccessToken } from '../../amazon/tokens';
 import type { BackendContext } from '../../context';
+import type { AccountDocument } from '../../db/accounts';
 import { readAdsGrant } from '../../db/adsGrants';
 import { listSubscribers, type AlertRecipient, type Subscriber } from '../../db/alertRecipients';
 import { logFailure } from '../../logFailure';
+import { openSellerConnection } from '../accounts/sellerConnection';
 import { listAdsAccesses, type AdsAccess } from '../ads/adsAccess';
 import { fetchTodaySpend } from '../ads/todaySpend';
 import type { PollTask } from '../polling/pollTask';
@@ -23,7 +25,7 @@ async function fetchReadings(
   { settings }: Subscriber,
   access: AdsAccess,
   estimatesByProfileId: Map<string, SpendEstimate>,
-): Promise<SpendReading[] | 'revoked'> {
+): Promise<SpendReading[]> {
   const readings: SpendReading[] = [];
   const results = await Promise.allSettled(
     access.profiles.map(async (profile) => {
@@ -36,11 +38,10 @@ async function fetchReadings(
       readings.push({ ...estimate, marketplaceId, limitMinor });
     }),
   );
-  const errors = results
-    .filter((result) => result.status === 'rejected')
-    .map(({ reason }) => reason);
-  for (const error of errors) logFailure('fetchTodaySpend', error);
-  return errors.some((error) => getErrorCode(error) === 'ads_revoked') ? 'revoked' : readings;
+  for (const result of results) {
+    if (result.status === 'rejected') logFailure('fetchTodaySpend', result.reason);
+  }
+  return readings;
 }
 
 function evaluateSpend(recipient: AlertRecipient, readings: SpendReading[]): Evaluation {
@@ -59,38 +60,53 @@ function evaluateSpend(recipient: AlertRecipient, readings: SpendReading[]): Eva
   return { recipient: { ...recipient, spendCounters }, alerts };
 }
 
-function evaluateAdsRevocation(recipient: AlertRecipient, revokedAtMs: number): Evaluation {
+function evaluateAdsRevocation(recipient: AlertRecipient, revokedAtMs: number | null): Evaluation {
+  if (revokedAtMs === null || revokedAtMs === recipient.notifiedAdsRevokedAtMs)
+    return { recipient, alerts: [] };
   return {
     recipient: { ...recipient, notifiedAdsRevokedAtMs: revokedAtMs },
-    alerts:
-      recipient.notifiedAdsRevokedAtMs === revokedAtMs ? [] : [describeAdsRevocation(revokedAtMs)],
+    alerts: [describeAdsRevocation(revokedAtMs)],
   };
 }
 
-/** A phone is told of spend only through its own advertising consent. */
-export const pollSpend: PollTask = async (context, account, tickMs) => {
+async function checkSpend(
+  context: BackendContext,
+  account: AccountDocument,
+  subscribers: Subscriber[],
+  tickMs: number,
+): Promise<void> {
   const { sellerId } = account;
+  // Spend needs no Selling Partner call, so nothing else would notice a revoked seller grant.
+  await requestAccessToken(context, openSellerConnection(context, account).grant);
+  const accesses = await listAdsAccesses(context, account);
+  const estimatesByProfileId = new Map<string, SpendEstimate>();
+
+  for (const subscriber of subscribers) {
+    const { recipient } = subscriber;
+    // A phone is told of spend only through its own advertising consent.
+    const access = accesses.find(({ userId }) => userId === recipient.userId);
+    const readings = access
+      ? await fetchReadings(context, subscriber, access, estimatesByProfileId)
+      : [];
+    const adsGrant =
+      readings.length === 0 && (await readAdsGrant(context.firestore, sellerId, recipient.userId));
+    await raiseAlerts(context, { sellerId, recipient, tickMs }, (current) => {
+      const checked = { ...current, spendDueAtMs: tickMs + SPEND_INTERVAL_MS };
+      return adsGrant
+        ? evaluateAdsRevocation(checked, adsGrant.revokedAtMs)
+        : evaluateSpend(checked, readings);
+    });
+  }
+}
+
+export const pollSpend: PollTask = async (context, account, tickMs) => {
   const subscribers = (await listSubscribers(context.firestore, account)).filter(
     ({ settings }) => Object.keys(settings.spendLimitsMinor).length > 0,
   );
   if (subscribers.length === 0) return null;
 
-  const accesses = await listAdsAccesses(context, account);
-  const estimatesByProfileId = new Map<string, SpendEstimate>();
-  for (const subscriber of subscribers) {
-    const { recipient } = subscriber;
-    const target = { sellerId, recipient, tickMs };
-    const access = accesses.find(({ userId }) => userId === recipient.userId);
-    const readings =
-      access && (await fetchReadings(context, subscriber, access, estimatesByProfileId));
-    if (Array.isArray(readings)) {
-      await raiseAlerts(context, target, (current) => evaluateSpend(current, readings));
-      continue;
-    }
-    const revokedAtMs = (await readAdsGrant(context.firestore, sellerId, recipient.userId))
-      ?.revokedAtMs;
-    if (revokedAtMs)
-      await raiseAlerts(context, target, (current) => evaluateAdsRevocation(current, revokedAtMs));
-  }
+  const dueAtMs = Math.min(...subscribers.map(({ recipient }) => recipient.spendDueAtMs));
+  if (dueAtMs > context.getNowMs()) return dueAtMs;
+  await checkSpend(context, account, subscribers, tickMs);
   return tickMs + SPEND_INTERVAL_MS;
 };

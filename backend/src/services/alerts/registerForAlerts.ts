@@ -34,6 +34,8 @@ function buildRecipient(
     notifiedAdsRevokedAtMs: null,
     ...previous,
     ...address,
+    // A changed limit is checked at the next tick.
+    spendDueAtMs: 0,
     saleEnabledAtMs: Object.fromEntries(
       saleMarketplaceIds.map((id) => [id, previous?.saleEnabledAtMs[id] ?? enabledAtMs]),
     ),

@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '../../../../core/time';
 import type { BackendContext } from '../../context';
 import {
   acquirePollLease,
+  deletePollJob,
   releasePollLease,
   requestPoll,
   type PollLease,
@@ -70,4 +71,13 @@ export async function pollAccount(
   const isScheduled = await releasePollLease(firestore, lease, taskDueTimes);
   // The tasks may have missed whatever changed the account, such as a newly queued report.
   if (!isScheduled) await requestPoll(firestore, sellerId, getNowMs());
+}
+
+export async function runPollJob(
+  context: BackendContext,
+  sellerId: string,
+  tickMs: number,
+): Promise<void> {
+  await pollAccount(context, sellerId, tickMs);
+  await deletePollJob(context.firestore, sellerId, tickMs);
 }
