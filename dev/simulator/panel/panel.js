@@ -34,7 +34,7 @@ function renderPush({ id, title, body }) {
   return createElement(
     'li',
     {},
-    createElement('button', { type: 'button', onclick }, `${title}: ${body}`),
+    createElement('button', { type: 'button', onclick }, `${title}. ${body}`),
   );
 }
 

@@ -17,6 +17,8 @@ export const alerts = {
     save: 'Save limits',
     saved: 'Limits saved.',
     savedWhileOff: 'Limits saved. Turn on Ad spend above to be alerted.',
+    needsLimit: 'Enter a limit for at least one marketplace.',
+    invalid: 'Not saved. Correct the marked limits.',
     needsAds: 'Spend alerts for {{storeName}} need its ads connected on this phone.',
     connectAds: 'Connect ads',
   },

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isChannelEnabled, setChannelEnabled } from '../../../core/alertSettings';
 import { useChannels } from '../../hooks/useChannels';
 import { getChannelName } from '../../i18n/names';
 import { useAlertSettingsStore } from '../../stores/alertSettingsStore';
+import { gaps } from '../../theme';
 import AlertSwitchRow from './AlertSwitchRow';
 
 export default function MarketplaceSwitches({ kind }: { kind: 'sale' | 'health' }) {
@@ -11,7 +12,7 @@ export default function MarketplaceSwitches({ kind }: { kind: 'sale' | 'health' 
   const channels = useChannels();
   const alertSwitch = useAlertSettingsStore((state) => state.settings[kind]);
   return (
-    <View role="group" aria-label={t(`alerts.${kind}.title`)}>
+    <View role="group" aria-label={t(`alerts.${kind}.title`)} style={styles.group}>
       {channels.map((channel) => (
         <AlertSwitchRow
           key={channel.key}
@@ -24,3 +25,5 @@ export default function MarketplaceSwitches({ kind }: { kind: 'sale' | 'health' 
     </View>
   );
 }
+
+const styles = StyleSheet.create({ group: { paddingLeft: gaps.page } });

@@ -46,7 +46,7 @@ export default function SpendLimitsForm({ channels }: { channels: Channel[] }) {
     control,
     handleSubmit,
     reset,
-    formState: { isDirty },
+    formState: { isDirty, errors },
   } = useForm<LimitTexts>({
     defaultValues: formatLimits(channels, spend.limitsMinor),
   });
@@ -70,6 +70,9 @@ export default function SpendLimitsForm({ channels }: { channels: Channel[] }) {
   return (
     <View style={styles.form}>
       <ConnectAdsBanners />
+      {spend.isEnabled && Object.keys(spend.limitsMinor).length === 0 && (
+        <InlineBanner tone="info" message={t('alerts.spend.needsLimit')} />
+      )}
       {channels.map((channel) => (
         <Controller
           key={channel.key}
@@ -100,6 +103,10 @@ export default function SpendLimitsForm({ channels }: { channels: Channel[] }) {
         onPress={handleSubmit(saveLimits)}
         testID="save-alerts"
       />
+      {/* With many marketplaces, the field that was refused can be out of view. */}
+      {Object.keys(errors).length > 0 && (
+        <InlineBanner tone="warning" message={t('alerts.spend.invalid')} />
+      )}
       {error && (
         <InlineBanner
           tone="error"

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { PushMessage } from '../../../core/contracts/alerts';
-import { SECOND_MS } from '../../../core/time';
+import { MINUTE_MS, SECOND_MS } from '../../../core/time';
 import Glyph, { type GlyphName } from '../../components/Glyph';
 import GlyphButton from '../../components/GlyphButton';
 import Tappable from '../../components/Tappable';
@@ -12,27 +12,29 @@ import { openPush } from '../../services/alerts/handlePush';
 import { dismissNotice, usePushStore } from '../../stores/pushStore';
 import { gaps, radii, usePalette, type Tone } from '../../theme';
 
-const SALE_NOTICE_DURATION_MS = 20 * SECOND_MS;
+const SHORT_DURATION_MS = 20 * SECOND_MS;
+/** For alerts that the Dashboard does not repeat in its headline or a banner. */
+const LONG_DURATION_MS = 5 * MINUTE_MS;
 
-const APPEARANCES: Record<PushMessage['kind'], { icon: GlyphName; tone: Tone }> = {
-  sale: { icon: 'bell-ring', tone: 'success' },
-  spend: { icon: 'cash-multiple', tone: 'warning' },
-  health: { icon: 'heart-pulse', tone: 'error' },
-  reconnect: { icon: 'link-variant-off', tone: 'error' },
+type Appearance = { icon: GlyphName; tone: Tone; durationMs: number };
+
+const APPEARANCES: Record<PushMessage['kind'], Appearance> = {
+  sale: { icon: 'bell-ring', tone: 'success', durationMs: SHORT_DURATION_MS },
+  spend: { icon: 'cash-multiple', tone: 'warning', durationMs: LONG_DURATION_MS },
+  health: { icon: 'heart-pulse', tone: 'error', durationMs: LONG_DURATION_MS },
+  reconnect: { icon: 'link-variant-off', tone: 'error', durationMs: SHORT_DURATION_MS },
 };
 
 function NoticeRow({ push }: { push: PushMessage }) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { icon, tone } = APPEARANCES[push.kind];
+  const { icon, tone, durationMs } = APPEARANCES[push.kind];
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${push.title}. ${push.body}`);
-    // The other kinds ask for action, so they stay until the seller opens or dismisses them.
-    if (push.kind !== 'sale') return undefined;
-    const timer = setTimeout(() => dismissNotice(push.id), SALE_NOTICE_DURATION_MS);
+    const timer = setTimeout(() => dismissNotice(push.id), durationMs);
     return () => clearTimeout(timer);
-  }, [push]);
+  }, [push, durationMs]);
 
   return (
     <View

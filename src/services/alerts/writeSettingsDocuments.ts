@@ -1,5 +1,5 @@
 import { FirebaseError } from 'firebase/app';
-import { doc, writeBatch } from 'firebase/firestore/lite';
+import { doc, setLogLevel, writeBatch } from 'firebase/firestore/lite';
 import { getAlertSettingsPath, type AlertSettingsDocument } from '../../../core/contracts/alerts';
 import { OperationError } from '../../../core/errors';
 import { SECOND_MS } from '../../../core/time';
@@ -8,7 +8,10 @@ import { ensureFirebaseSession } from '../session/firebaseSession';
 
 export const SAVE_TIMEOUT_MS = 20 * SECOND_MS;
 
-export type AccountSettings = { sellerId: string; settingsDocument: AlertSettingsDocument };
+// The SDK logs being offline as an error, and every failure here is already shown to the seller.
+setLogLevel('silent');
+
+type AccountSettings = { sellerId: string; settingsDocument: AlertSettingsDocument };
 
 /** Writes all of the documents or none. Fails with an `OperationError`. */
 export async function writeSettingsDocuments(accounts: AccountSettings[]): Promise<void> {
