@@ -15,6 +15,7 @@ export default function ChartLine({ points, scale, selectedIndex }: ChartMarksPr
 
   return (
     <>
+      <Line x1={selectedX} x2={selectedX} y2={PLOT_HEIGHT} stroke={palette.controlBorder} />
       <Path d={paths.area} fill={palette.primary} fillOpacity={0.12} />
       <G
         fill="none"
@@ -25,7 +26,6 @@ export default function ChartLine({ points, scale, selectedIndex }: ChartMarksPr
         <Path d={paths.finalLine} />
         <Path d={paths.provisionalLine} strokeDasharray="3 3" />
       </G>
-      <Line x1={selectedX} x2={selectedX} y2={PLOT_HEIGHT} stroke={palette.controlBorder} />
       {selectedValue !== null && (
         <Circle
           cx={selectedX}

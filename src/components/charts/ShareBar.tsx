@@ -21,12 +21,16 @@ export default function ShareBar({
 }: ShareBarProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const shareWidth = `${100 * Math.max(0, share ?? 0)}%`;
   return (
     <View aria-hidden style={[styles.track, { height }]}>
       {share !== null && (
         <Svg width="100%" height={height}>
-          {remainderColor && <Rect width="100%" height={height} fill={palette[remainderColor]} />}
-          <Rect width={`${100 * Math.max(0, share)}%`} height={height} fill={palette[color]} />
+          {remainderColor && (<>
+<Rect x={shareWidth} width="100%" height={height} fill={palette[remainderColor]} />
+{/* The gap separates the two parts without relying on colour. */}
+<Rect x={shareWidth} width={2} height={height} fill={palette.card} /></>)}
+          <Rect width={shareWidth} height={height} fill={palette[color]} />
         </Svg>
       )}
     </View>

@@ -81,7 +81,6 @@ export const analytics = {
     conversion: 'Conversion',
     spend: 'Spend',
     adSales: 'Ad sales',
-    adOrders: 'Ad orders',
     clicks: 'Clicks',
   },
 };

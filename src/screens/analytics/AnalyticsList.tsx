@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import { gaps } from '../../theme';
 import ReconnectBanners from '../dashboard/ReconnectBanners';
 import SalesImportProgress from '../dashboard/SalesImportProgress';
 import StaleBanner from '../dashboard/StaleBanner';
+
+const SCROLLING_DRAW_DISTANCE = 500;
 
 type CardItem = { currency: string } | { channel: { key: string } };
 
@@ -36,6 +38,7 @@ export default function AnalyticsList<Item extends CardItem>({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isRefreshing, refresh } = useRefresh();
+  const [hasScrolled, setHasScrolled] = useState(false);
   if (isLoading) return <StateMessage isLoading title={t('common.loading')} />;
 
   return (
@@ -60,6 +63,9 @@ export default function AnalyticsList<Item extends CardItem>({
       }
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.card}
+      // Cards below the screen would delay the first frame, so they wait for a scroll.
+      drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : 0}
+      onScroll={() => setHasScrolled(true)}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
       onRefresh={refresh}

@@ -38,7 +38,7 @@ function CompareCard({ item }: { item: ComparedChannel }) {
           <LabeledFigure
             key={name}
             label={t(`dashboard.${name}`)}
-            variant="title"
+            variant="heading"
             align={name === 'sales' ? 'left' : 'right'}
             testID={`compare-${name}`}
             {...figureProps}

@@ -32,7 +32,6 @@ function EfficiencyCard({ item }: { item: AnalyticsChannel }) {
     clicks: formatCount(total.clickCount),
     spend: formatAmount(total.reportedSpendMinor, currency),
     adSales: formatAmount(total.adSalesMinor, currency),
-    adOrders: formatCount(total.adOrderCount),
   };
 
   const renderRow = (names: (keyof typeof values)[], variant: TextVariant) => (
@@ -59,7 +58,7 @@ function EfficiencyCard({ item }: { item: AnalyticsChannel }) {
       {renderRow(['ctr', 'cpc', 'clicks'], 'title')}
       {isReported && (
         <View style={styles.section}>
-          {renderRow(['spend', 'adSales', 'adOrders'], 'strong')}
+          {renderRow(['spend', 'adSales'], 'strong')}
           <AdCoverageNotes totals={[total]} />
         </View>
       )}

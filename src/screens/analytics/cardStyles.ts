@@ -14,6 +14,6 @@ export const useCardStyles = defineStyles((palette) => ({
     justifyContent: 'space-between',
   },
   columns: { flexDirection: 'row', gap: gaps.large },
-  column: { flex: 1, gap: 2 },
-  wideColumn: { flex: 2, gap: 2 },
+  column: { flex: 1, gap: 2, justifyContent: 'space-between' },
+  wideColumn: { flex: 2, gap: 2, justifyContent: 'space-between' },
 }));
