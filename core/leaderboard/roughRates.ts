@@ -2,7 +2,7 @@ import type { Currency } from '../money';
 
 /**
  * Approximate US dollars per unit of each currency. They are only precise enough to choose a
- * leaderboard bucket, so ESLint forbids importing them anywhere but `salesBucket.ts`.
+ * leaderboard bucket, so ESLint forbids importing them outside this directory.
  */
 export const ROUGH_RATES: { asOfDay: string; usdPerUnit: Record<Currency, number> } = {
   asOfDay: '2025-06-30',
