@@ -14,7 +14,7 @@ export type SpendEstimates = Record<Day, number>;
 export const ZERO_AD_ROW: AdRow = [0, 0, 0, 0, 0, 0];
 
 export const getReportedSpend = (row: AdRow | null): number => row?.[0] ?? 0;
-/** A day without a row counts as older news than any report. */
+/** -1 for a day without a row, which any report therefore replaces. */
 const getReportAge = (row: AdRow | null): number => row?.[5] ?? -1;
 
 export function findAdRow(series: AdSeries | null, day: Day): AdRow | null {

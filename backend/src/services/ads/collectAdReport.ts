@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { AdTableName } from '../../../../core/contracts/ads';
 import type { RequestOf, ResponseOf } from '../../../../core/contracts/operations';
 import { intersectRanges } from '../../../../core/days';
@@ -15,6 +16,9 @@ import type { FinishedReport } from './finishedReport';
 import { isRecentReport, resolveReportRange, type AdsReportSpec } from './reportSpecs';
 import { sumCampaignReport } from './sumCampaignReport';
 import { MAX_REPLY_ROW_COUNT, sumProductReport } from './sumProductReport';
+
+// An instance serves many calls at once, and has memory for only a few large replies.
+const limitProductCollections = pLimit(2);
 
 type CollectRequest = RequestOf<'collectProductReport'> & { tableName: AdTableName };
 
@@ -100,7 +104,9 @@ export function collectProductReport(
   caller: AccountCaller,
   request: RequestOf<'collectProductReport'>,
 ): Promise<ResponseOf<'collectProductReport'>> {
-  return collectReport(context, caller, { ...request, tableName: 'products' }, (report, { unit }) =>
-    sumProductReport(report, { isMonthly: unit === 'month', maxRowCount: MAX_REPLY_ROW_COUNT }),
+  return limitProductCollections(() =>
+    collectReport(context, caller, { ...request, tableName: 'products' }, (report, { unit }) =>
+      sumProductReport(report, { isMonthly: unit === 'month', maxRowCount: MAX_REPLY_ROW_COUNT }),
+    ),
   );
 }

@@ -22,6 +22,22 @@ const DELAY_FAILURE_COUNT = 3;
 
 type Request = RequestOf<'requestAdReports'>;
 
+function calculateImportPercent(
+  pendingReports: PlannedReport[],
+  { marketplaces, nowMs }: ReportDemand,
+): number | null {
+  if (pendingReports.every(({ spec }) => isRecentReport(spec))) return null;
+  // A refresh of days that the phone already has must not set the progress back.
+  const hasRecentDays = marketplaces.every(
+    ({ collectedReportIds }) => collectedReportIds.length > 0,
+  );
+  const pendingDayCount = pendingReports
+    .filter(({ spec }) => !(hasRecentDays && isRecentReport(spec)))
+    .flatMap(({ spec }) => resolveReportRange(spec, nowMs) ?? [])
+    .reduce((sum, range) => sum + countDays(range), 0);
+  return Math.max(0, Math.floor(100 * (1 - pendingDayCount / HISTORY_DAY_COUNT)));
+}
+
 async function advanceAdsQueue(
   context: BackendContext,
   { queueId, profiles, driver }: AdsQueue,
@@ -45,24 +61,18 @@ async function advanceAdsQueue(
   const progress = await advanceReportQueue(context, queueId, driver);
 
   const reports = planAdReports(demand, progress.jobs);
+  // A report without a job is half of one that has just proved too large.
+  const pendingReports = reports.filter(({ job }) => !job || isJobPending(job));
   return {
     readyReportIds: reports.flatMap(({ job }) =>
       job?.status === 'ready' && job.reportId && !isCollected(demand, job) ? job.reportId : [],
     ),
-    // A report without a job is half of one that has just proved too large.
-    pendingReports: reports.filter(({ job }) => !job || isJobPending(job)),
+    isPending: pendingReports.length > 0,
+    importPercent: calculateImportPercent(pendingReports, demand),
     hasFailedReport: reports.some(({ job }) => job?.status === 'failed'),
     isDelayed: progress.consecutiveFailureCount >= DELAY_FAILURE_COUNT,
     nextDueAtMs: progress.nextDueAtMs ?? demand.nowMs,
   };
-}
-
-function calculateImportPercent(pendingReports: PlannedReport[], nowMs: number): number | null {
-  if (pendingReports.every(({ spec }) => isRecentReport(spec))) return null;
-  const pendingDayCount = pendingReports
-    .flatMap(({ spec }) => resolveReportRange(spec, nowMs) ?? [])
-    .reduce((sum, range) => sum + countDays(range), 0);
-  return Math.max(0, Math.floor(100 * (1 - pendingDayCount / HISTORY_DAY_COUNT)));
 }
 
 export async function requestAdReports(
@@ -75,16 +85,14 @@ export async function requestAdReports(
     queues.map((queue) => advanceAdsQueue(context, queue, request)),
   );
   const states = results.filter((state) => state !== null);
-  const pendingStates = states.filter(({ pendingReports }) => pendingReports.length > 0);
+  const pendingStates = states.filter(({ isPending }) => isPending);
+  const importPercents = states.flatMap(({ importPercent }) => importPercent ?? []);
   const nowMs = context.getNowMs();
   const delaysMs = pendingStates.map(({ nextDueAtMs }) => Math.max(0, nextDueAtMs - nowMs));
 
   return {
     readyReportIds: states.flatMap(({ readyReportIds }) => readyReportIds),
-    importPercent: calculateImportPercent(
-      states.flatMap(({ pendingReports }) => pendingReports),
-      nowMs,
-    ),
+    importPercent: importPercents.length > 0 ? Math.min(...importPercents) : null,
     isDelayed: pendingStates.some(({ isDelayed }) => isDelayed),
     hasFailedReport: states.some(({ hasFailedReport }) => hasFailedReport),
     nextCheckInMs: delaysMs.length > 0 ? Math.min(...delaysMs) : null,
