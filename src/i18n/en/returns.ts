@@ -10,7 +10,8 @@ export const returns = {
   asOf: 'From Amazon’s reports of {{time}}.',
   explanation: 'A return counts on its own day, not its order’s, so a rate can pass 100%.',
   widened: 'Older returns are kept by month, so this range was widened to whole months.',
-  partial: '{{names}}: only {{dates}} so far.',
+  partial: 'Only these days of the period are imported so far.',
+  partialAccount: '{{names}}: only {{dates}} so far.',
   missing: 'Not included yet: {{names}}.',
   noFbaReport:
     'Amazon made no FBA returns report. That is normal if you ship every order yourself. If you use FBA, these rates are too low until the next report, in about four hours.',
@@ -31,7 +32,7 @@ export const returns = {
   failure: '{{reason}} Any earlier figures are kept, and Soldbell will ask again.',
   failures: {
     amazon_rejected: 'Amazon refused the request for the {{report}}.',
-    amazon_unavailable: 'The {{report}} could not be downloaded: Amazon is not answering.',
+    amazon_unavailable: 'Amazon is not answering requests for the {{report}}.',
     deadline_exceeded: 'Amazon did not finish the {{report}}.',
     fatal: 'Amazon could not make the {{report}}.',
     cancelled: 'Amazon has no newer {{report}} yet.',

@@ -15,11 +15,15 @@ import { gaps } from '../../theme';
 
 type ReturnsTotalCardProps = { accounts: AccountReturnsView[]; products: ProductReturns[] };
 
-function describeCoverage({ scope, coveredRange, firstMissingDay }: AccountReturnsView): string[] {
+function describeCoverage(
+  { scope, coveredRange, firstMissingDay }: AccountReturnsView,
+  isOnlyAccount: boolean,
+): string[] {
   if (coveredRange && firstMissingDay === null) return [];
+  if (isOnlyAccount) return [t('returns.partial')];
   const names = joinNames(scope.channels.map(getChannelName));
   return coveredRange
-    ? [t('returns.partial', { names, dates: formatDayRange(coveredRange) })]
+    ? [t('returns.partialAccount', { names, dates: formatDayRange(coveredRange) })]
     : [t('returns.missing', { names })];
 }
 
@@ -30,6 +34,7 @@ export default function ReturnsTotalCard({ accounts, products }: ReturnsTotalCar
   const unitsSold = products.reduce((sum, product) => sum + product.unitsSold, 0);
   const range = accounts.flatMap(({ coveredRange }) => coveredRange ?? []).reduce(mergeRanges);
   const requestTimesMs = accounts.flatMap(({ requestedAtMs }) => requestedAtMs ?? []);
+  const warnings = accounts.flatMap((account) => describeCoverage(account, accounts.length === 1));
   const notes = [
     accounts.some(({ scope }) => scope.isWidened) && t('returns.widened'),
     requestTimesMs.length > 0 &&
@@ -65,7 +70,7 @@ export default function ReturnsTotalCard({ accounts, products }: ReturnsTotalCar
           />
         </View>
       </View>
-      {accounts.flatMap(describeCoverage).map((message) => (
+      {warnings.map((message) => (
         <ThemedText key={message} variant="label" color="warning">
           {message}
         </ThemedText>

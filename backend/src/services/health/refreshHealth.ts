@@ -5,16 +5,18 @@ import { MINUTE_MS } from '../../../../core/time';
 import {
   readPerformanceReport,
   specifyPerformanceReport,
+  type MarketplaceHealth,
 } from '../../amazon/seller/reports/performanceReport';
 import type { BackendContext } from '../../context';
 import type { AccountDocument } from '../../db/accounts';
 import { readHealthSnapshots, saveHealthSnapshots } from '../../db/health';
 import { readReportQueue, type ReportJob } from '../../db/reportQueues';
-import { collectSellerReport } from '../reports/collectSellerReport';
+import { collectSellerReport, type Collection } from '../reports/collectSellerReport';
 import { enqueueReports, isJobPending } from '../reports/enqueueReports';
 import {
   advanceSellerQueue,
   getSellerQueueId,
+  isAmazonUnavailable,
   type SellerQueue,
 } from '../reports/sellerReportDriver';
 
@@ -43,7 +45,7 @@ async function collectPerformanceReport(
   context: BackendContext,
   account: AccountDocument,
   takenAtMs: number,
-) {
+): Promise<Collection<MarketplaceHealth[]>> {
   const { sellerId, marketplaceIds } = account;
   const nowMs = context.getNowMs();
   const queueId = getSellerQueueId(HEALTH_QUEUE, sellerId);
@@ -54,8 +56,12 @@ async function collectPerformanceReport(
       { key: 'performance', spec: null, priority: 0, minRequestedAtMs },
     ]);
   }
-  const { jobs } = await advanceSellerQueue(context, account, HEALTH_QUEUE);
-  return collectSellerReport(context, account, { queue: HEALTH_QUEUE, job: jobs[0] }, (file) =>
+  const progress = await advanceSellerQueue(context, account, HEALTH_QUEUE);
+  const [job] = progress.jobs;
+  if (job && isJobPending(job) && isAmazonUnavailable(progress)) {
+    return { status: 'failed', failure: { cause: 'amazon_unavailable' } };
+  }
+  return collectSellerReport(context, account, { queue: HEALTH_QUEUE, job }, (file) =>
     readPerformanceReport(file, marketplaceIds),
   );
 }

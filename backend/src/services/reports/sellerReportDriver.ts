@@ -15,6 +15,7 @@ import { advanceReportQueue, type QueueProgress, type ReportStatus } from './adv
 
 const REPORT_DEADLINE_MS = 4 * HOUR_MS;
 const MAX_TOKEN_DELAY_MS = 2 * SECOND_MS;
+const OUTAGE_FAILURE_COUNT = 3;
 
 /**
  * One of an account's Selling Partner report queues. They share Amazon's rate limits, and are
@@ -31,6 +32,11 @@ export type SellerQueue<Spec> = {
 
 export function getSellerQueueId({ name }: { name: string }, sellerId: string): string {
   return `${name}:${sellerId}`;
+}
+
+/** Whether the queue's pending jobs are waiting out an outage, rather than a slow report. */
+export function isAmazonUnavailable({ consecutiveFailureCount }: QueueProgress<unknown>): boolean {
+  return consecutiveFailureCount >= OUTAGE_FAILURE_COUNT;
 }
 
 /** Waits briefly for a token of `limit`. Returns false if there is none to spare. */

@@ -8,9 +8,14 @@ import { MINUTE_MS, SECOND_MS } from '../../../../core/time';
 import type { BackendContext } from '../../context';
 import { readReportQueue, type ReportJob } from '../../db/reportQueues';
 import { assertAccountMarketplaces, type AccountCaller } from '../accounts/accountAccess';
+import type { QueueProgress } from '../reports/advanceReportQueue';
 import { getJobFailure } from '../reports/collectSellerReport';
 import { enqueueReports, isJobPending } from '../reports/enqueueReports';
-import { advanceSellerQueue, getSellerQueueId } from '../reports/sellerReportDriver';
+import {
+  advanceSellerQueue,
+  getSellerQueueId,
+  isAmazonUnavailable,
+} from '../reports/sellerReportDriver';
 import { RETURNS_QUEUE, getCoveredRange } from './returnsQueue';
 
 // The margin allows for Amazon receiving a request later than its `requestedAtMs`.
@@ -31,10 +36,17 @@ function isTooSoon(job: UnitJob | undefined, nowMs: number): boolean {
   return nowMs < job.requestedAtMs + minIntervalMs;
 }
 
-function getReportState(jobs: UnitJob[], request: UnitReportRequest): ReportState {
-  const job = findJob(jobs, request.report);
+function getReportState(
+  progress: QueueProgress<UnitReport>,
+  request: UnitReportRequest,
+): ReportState {
+  const job = findJob(progress.jobs, request.report);
   if (!job) return { status: 'deferred' };
-  if (isJobPending(job)) return { status: 'pending' };
+  if (isJobPending(job)) {
+    return isAmazonUnavailable(progress)
+      ? { status: 'failed', failure: { cause: 'amazon_unavailable' } }
+      : { status: 'pending' };
+  }
   if (job.status === 'failed') return { status: 'failed', failure: getJobFailure(job) };
   return { status: (job.requestedAtMs ?? 0) < request.minRequestedAtMs ? 'deferred' : 'ready' };
 }
@@ -65,9 +77,9 @@ export async function requestUnitReports(
     }));
   await enqueueReports(context, { queueId, sellerId }, dueRequests);
 
-  const { jobs, nextDueAtMs } = await advanceSellerQueue(context, account, RETURNS_QUEUE);
+  const progress = await advanceSellerQueue(context, account, RETURNS_QUEUE);
   return {
-    states: requests.map((request) => getReportState(jobs, request)),
-    hasDueJobs: nextDueAtMs !== null && nextDueAtMs <= context.getNowMs(),
+    states: requests.map((request) => getReportState(progress, request)),
+    hasDueJobs: (progress.nextDueAtMs ?? Infinity) <= context.getNowMs(),
   };
 }

@@ -18,6 +18,10 @@ test('a time falls on the day that Intl gives for the marketplace’s zone', () 
   );
 });
 
+test('an offset needs no colon', () => {
+  expect(createDayParser('Europe/London')('2026-12-04T08:00:00+0900')).toBe('2026-12-03');
+});
+
 test.each(['03-DEC-2026', '3-DEC-2026', '2026-12-03'])('%s is a day in any zone', (code) => {
   expect(createDayParser('America/Los_Angeles')(code)).toBe('2026-12-03');
 });

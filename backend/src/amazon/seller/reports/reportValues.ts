@@ -25,15 +25,16 @@ function parseCalendarDay(code: string): Day | null {
 }
 
 /**
- * Returns a parser for `2026-12-03T09:15:00+00:00`, `2026-12-03` and `03-Dec-2026`. A form with
- * an ambiguous day or zone, such as `03/12/2026`, gives null.
+ * Returns a parser for `2026-12-03T09:15:00+00:00` (or `+0000`), `2026-12-03` and `03-Dec-2026`.
+ * A form with an ambiguous day or zone, such as `03/12/2026`, gives null.
  */
 export function createDayParser(timeZone: string): (code: string) => Day | null {
   // A zone look-up for each row would take longer than the rest of the reading.
   const daysByHalfHour = new Map<number, Day>();
   return (code) => {
-    if (!timeSchema.safeParse(code).success) return parseCalendarDay(code);
-    const halfHour = Math.floor(Date.parse(code) / HALF_HOUR_MS);
+    const time = code.replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+    if (!timeSchema.safeParse(time).success) return parseCalendarDay(code);
+    const halfHour = Math.floor(Date.parse(time) / HALF_HOUR_MS);
     const day = daysByHalfHour.get(halfHour) ?? getDayInZone(halfHour * HALF_HOUR_MS, timeZone);
     daysByHalfHour.set(halfHour, day);
     return day;
