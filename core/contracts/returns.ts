@@ -10,8 +10,7 @@ import {
 import { reportFailureSchema } from './reportFailure';
 
 /** The reports that a return rate needs: one of units sold, and two of units returned. */
-export const UNIT_SOURCES = ['fbaReturns', 'orders', 'merchantReturns'] as const;
-export type UnitSource = (typeof UNIT_SOURCES)[number];
+export type UnitSource = UnitReport['source'];
 
 /** A day under Amazon's 30 and 60, since local days span zones and daylight-saving changes. */
 export const REPORT_DAY_COUNTS = { orders: 29, merchantReturns: 59 };

@@ -12,61 +12,67 @@ export const MERCHANT_RETURNS_REPORT_TYPE = 'GET_FLAT_FILE_RETURNS_DATA_BY_RETUR
 
 const FINGERPRINT_LENGTH = 8;
 
-const FBA_COLUMNS = {
-  required: ['return-date', 'asin', 'quantity'],
-  optional: ['order-id', 'license-plate-number', 'product-name'],
-} as const;
+type ReturnsLayout = {
+  columns: Record<'date' | 'asin' | 'quantity' | 'title' | 'orderId' | 'returnId', string>;
+  /** The report is requested per marketplace, so a return could come in several files. */
+  hasFingerprints: boolean;
+};
 
-const MERCHANT_COLUMNS = {
-  required: ['Order ID', 'Return request date', 'ASIN', 'Return quantity'],
-  optional: ['Amazon RMA ID', 'Item Name'],
-} as const;
+function defineReturnsReader({ columns, hasFingerprints }: ReturnsLayout) {
+  const required = [columns.date, columns.asin, columns.quantity];
+  const optional = [columns.title, columns.orderId, columns.returnId];
+
+  return async (
+    file: ReportFile,
+    marketplace: Marketplace,
+    range: DayRange,
+  ): Promise<UnitCounts> => {
+    const counter = new UnitCounter(range);
+    const parseDay = createDayParser(marketplace.timeZone);
+    const seenIdentities = new Set<string>();
+
+    await readFlatFile(file, { required, optional }, (row) => {
+      const day = row.parseValue(columns.date, parseDay);
+      const asin = row.parseValue(columns.asin, parseAsin);
+      const unitCount = row.parseValue(columns.quantity, parseUnitCount);
+      const returnId = row.getCode(columns.returnId);
+      const identity = [row.getCode(columns.orderId), returnId, asin].join('\t');
+      // Without a `returnId`, two units of one order are two identical rows.
+      if (returnId && seenIdentities.has(identity)) return;
+      seenIdentities.add(identity);
+
+      const title = row.getText(columns.title);
+      const fingerprint = hasFingerprints
+        ? hash('sha256', identity, 'base64url').slice(0, FINGERPRINT_LENGTH)
+        : undefined;
+      counter.addRow({ marketplaceId: marketplace.id, day, asin, unitCount, title, fingerprint });
+    });
+    return counter.getCounts();
+  };
+}
 
 /** Counts the units that Amazon's warehouses received back, on the days of `marketplace`. */
-export async function readFbaReturns(
-  file: ReportFile,
-  marketplace: Marketplace,
-  range: DayRange,
-): Promise<UnitCounts> {
-  const counter = new UnitCounter(range);
-  const parseDay = createDayParser(marketplace.timeZone);
-  const seenIdentities = new Set<string>();
-
-  await readFlatFile(file, FBA_COLUMNS, (row) => {
-    const day = row.parseValue('return-date', parseDay);
-    const asin = row.parseValue('asin', parseAsin);
-    const unitCount = row.parseValue('quantity', parseUnitCount);
-    const plateNumber = row.getCode('license-plate-number');
-    const identity = [row.getCode('order-id'), plateNumber, asin].join('\t');
-    // Without a plate number, two units of one order are two identical rows.
-    if (plateNumber && seenIdentities.has(identity)) return;
-    seenIdentities.add(identity);
-    const title = row.getText('product-name');
-    counter.addRow({ marketplaceId: marketplace.id, day, asin, unitCount, title });
-  });
-  return counter.getCounts();
-}
+export const readFbaReturns = defineReturnsReader({
+  columns: {
+    date: 'return-date',
+    asin: 'asin',
+    quantity: 'quantity',
+    title: 'product-name',
+    orderId: 'order-id',
+    returnId: 'license-plate-number',
+  },
+  hasFingerprints: false,
+});
 
 /** Counts the units in return requests for the orders that the seller shipped in `marketplace`. */
-export async function readMerchantReturns(
-  file: ReportFile,
-  marketplace: Marketplace,
-  range: DayRange,
-): Promise<UnitCounts> {
-  const counter = new UnitCounter(range);
-  const parseDay = createDayParser(marketplace.timeZone);
-  const seenIdentities = new Set<string>();
-
-  await readFlatFile(file, MERCHANT_COLUMNS, (row) => {
-    const day = row.parseValue('Return request date', parseDay);
-    const asin = row.parseValue('ASIN', parseAsin);
-    const unitCount = row.parseValue('Return quantity', parseUnitCount);
-    const identity = [row.getCode('Order ID'), row.getCode('Amazon RMA ID'), asin].join('\t');
-    if (seenIdentities.has(identity)) return;
-    seenIdentities.add(identity);
-    const title = row.getText('Item Name');
-    const fingerprint = hash('sha256', identity, 'base64url').slice(0, FINGERPRINT_LENGTH);
-    counter.addRow({ marketplaceId: marketplace.id, day, asin, unitCount, title, fingerprint });
-  });
-  return counter.getCounts();
-}
+export const readMerchantReturns = defineReturnsReader({
+  columns: {
+    date: 'Return request date',
+    asin: 'ASIN',
+    quantity: 'Return quantity',
+    title: 'Item Name',
+    orderId: 'Order ID',
+    returnId: 'Amazon RMA ID',
+  },
+  hasFingerprints: true,
+});
