@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { Channel } from '../../core/channels';
 import { catalogAsinSchema, type Product } from '../../core/contracts/products';
 import { getDayDifference } from '../../core/days';
+import { MINUTE_MS } from '../../core/time';
 import { getCatalogShardQueryOptions } from '../services/figures/catalogTable';
 import { SYNC_KEY } from '../services/queryClient';
 import { syncCatalogProduct } from '../services/sync/syncCatalogProduct';
@@ -25,6 +26,8 @@ export function useCatalogProduct(
     queryKey: [SYNC_KEY, 'catalog', channel.sellerId, channel.marketplace.id, asin],
     queryFn: ({ signal }) => syncCatalogProduct(channel, asin, signal).then(() => null),
     enabled: canFetch && !isPending && !isFresh && catalogAsinSchema.safeParse(asin).success,
+    // Only repeats a failure, since a stored product disables the query.
+    refetchInterval: MINUTE_MS,
     gcTime: 0,
     notifyOnChangeProps: [],
   });

@@ -77,14 +77,14 @@ test('titles are kept on the phone for an offline launch', async ({ app, page })
   await expect(page.getByTestId('product-title')).toHaveText(expectedTitles);
 });
 
-test('titles are fetched only for rows that are shown', async ({ app, page, control }) => {
-  await openProductList(app, createLongListScenario(500));
+test('a list of 5,000 products fetches titles only for rows that are shown', async ({ app, page, control }) => {
+  await openProductList(app, createLongListScenario(5000));
   await purchaseFromProductList(page);
   await expect(page.getByText('Mug 5', { exact: true })).toBeVisible();
 
   await expect(async () => {
     await page.getByTestId('product-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
-    await expect(page.getByText('Mug 500', { exact: true })).toBeVisible({ timeout: 500 });
+    await expect(page.getByText('Mug 5000', { exact: true })).toBeVisible({ timeout: 500 });
   }).toPass();
 
   const calls = await control.listCalls(CATALOG_PATH);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -81,6 +82,7 @@ const getItemKey = (_item: ListItem, index: number) => String(index);
 export default function SpendList({ rankings, header, emptyState }: SpendListProps) {
   const insets = useSafeAreaInsets();
   const isPro = useIsPro();
+  const isFocused = useIsFocused();
   const { isRefreshing, refresh } = useRefresh();
 
   const { items, hiddenCount } = useMemo(() => {
@@ -94,6 +96,9 @@ export default function SpendList({ rankings, header, emptyState }: SpendListPro
       hiddenCount: countProductRows(rankings) - countProductRows(visibleRankings),
     };
   }, [isPro, rankings]);
+
+  // Covered rows measure zero, and FlashList would then estimate that all rows fit on the screen.
+  if (!isFocused) return null;
 
   return (
     <FlashList
