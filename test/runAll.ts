@@ -12,6 +12,7 @@ const SUITE_COMMANDS = {
   component: ['jest'],
   integration: ['vitest', 'run', '--project=integration'],
   browser: ['playwright', 'test'],
+  tour: ['playwright', 'test', '--config=test/tour'],
   bench: ['playwright', 'test', '--config=test/bench'],
 };
 const DEFAULT_SUITES = ['unit', 'component', 'integration', 'browser'];
@@ -26,7 +27,7 @@ runWithCleanup(async () => {
     );
   }
   const suites = selectedSuite ? [selectedSuite] : DEFAULT_SUITES;
-  const needsBrowser = suites.includes('browser') || suites.includes('bench');
+  const needsBrowser = suites.some((suite) => SUITE_COMMANDS[suite][0] === 'playwright');
   const needsEmulators = needsBrowser || suites.includes('integration');
 
   if (needsBrowser) findChromium();

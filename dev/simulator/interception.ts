@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { Router, type RequestHandler } from 'express';
+import { Router, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 import { defineScenarioState, type Simulator } from './simulator';
 
@@ -9,6 +9,8 @@ const forcedReplySchema = z.object({
   headers: z.record(z.string(), z.coerce.string()).default({}),
   body: z.string().default(''),
   delayMs: z.number().default(0),
+  /** Handles the request, sends half of the real body and drops the connection. */
+  isTruncated: z.boolean().optional(),
   times: z.int().positive().optional(),
 });
 
@@ -22,6 +24,14 @@ const getState = defineScenarioState(() => ({
 
 export function addForcedReply(simulator: Simulator, reply: ForcedReply): void {
   getState(simulator).forcedReplies.push(forcedReplySchema.parse(reply));
+}
+
+function truncateResponse(response: Response): void {
+  response.end = (body?: unknown) => {
+    const bytes = Buffer.from((body ?? '') as string | Buffer);
+    response.write(bytes.subarray(0, bytes.length / 2), () => response.destroy());
+    return response;
+  };
 }
 
 /** Records each API request, and applies the newest forced reply that matches it. */
@@ -41,6 +51,7 @@ export function interceptApiRequests(simulator: Simulator): RequestHandler {
     if (!reply) return next();
     if (reply.times !== undefined) reply.times -= 1;
     await delay(reply.delayMs, undefined, { ref: false });
+    if (reply.isTruncated) truncateResponse(response);
     if (reply.status === undefined) return next();
     response.status(reply.status).type('json').set(reply.headers).end(reply.body);
   };

@@ -3,7 +3,7 @@ import type { SimulatorControl } from '../support/simulatorControl';
 import { startTestStack, type TestStack } from '../support/testStack';
 import { AppDriver } from './AppDriver';
 
-type TestFixtures = { app: AppDriver; control: SimulatorControl };
+type TestFixtures = { app: AppDriver; control: SimulatorControl; logLines: string[] };
 type WorkerFixtures = { stack: TestStack; usesFunctionsEmulator: boolean };
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -17,6 +17,23 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
   control: ({ stack }, provide) => provide(stack.control),
+  // The functions run in this process, so its output is their log.
+  logLines: async ({ page }, provide) => {
+    const logLines: string[] = [];
+    page.context().on('console', (message) => logLines.push(message.text()));
+    const streams = [process.stdout, process.stderr].map((stream) => ({
+      stream,
+      write: stream.write,
+    }));
+    for (const { stream, write } of streams) {
+      stream.write = (chunk, ...rest) => {
+        logLines.push(String(chunk));
+        return write.call(stream, chunk, ...rest);
+      };
+    }
+    await provide(logLines);
+    for (const { stream, write } of streams) stream.write = write;
+  },
   app: async ({ page, stack }, provide) => {
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.message));
