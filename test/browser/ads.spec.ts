@@ -85,3 +85,18 @@ test('an offline launch shows the stored ad figures', async ({ app, page }) => {
   await expectHeadlineAmounts(page, 'net', { EUR: '-12.00' });
   await expect(page.getByTestId('headline-ad-orders')).toHaveText('2');
 });
+
+test('a revoked ads grant asks to reconnect on Product Ad Spend', async ({
+  app,
+  page,
+  control,
+}) => {
+  await app.signIn(createAdsScenario({ adDays, reportMinutes: 180 }), { connectAds: true });
+  await app.waitForIdle();
+  await control.revokeGrant(SELLER_ID, 'ads');
+  await page.getByTestId('refresh').click();
+
+  await app.openMenuItem('products');
+
+  await expect(page.getByRole('button', { name: 'Reconnect ads' })).toBeVisible();
+});

@@ -16,9 +16,7 @@ export const ads = {
   openProducts: 'Opens ad spend by product for {{name}}',
   connect: 'Connect ads',
   connectHint: 'See spend, ACOS and NET',
-  reconnect: 'Reconnect ads',
   notConnected: 'Ads are not connected for {{storeName}}.',
-  revoked: 'Ad figures for {{storeName}} have stopped updating.',
   notes: {
     missing: 'Not included yet: {{names}}',
     notConnected: 'Ads are not connected for {{names}}',
