@@ -26,10 +26,13 @@ export default function ShareBar({
     <View aria-hidden style={[styles.track, { height }]}>
       {share !== null && (
         <Svg width="100%" height={height}>
-          {remainderColor && (<>
-<Rect x={shareWidth} width="100%" height={height} fill={palette[remainderColor]} />
-{/* The gap separates the two parts without relying on colour. */}
-<Rect x={shareWidth} width={2} height={height} fill={palette.card} /></>)}
+          {remainderColor && (
+            <>
+              <Rect x={shareWidth} width="100%" height={height} fill={palette[remainderColor]} />
+              {/* The gap separates the two parts without relying on colour. */}
+              <Rect x={shareWidth} width={2} height={height} fill={palette.card} />
+            </>
+          )}
           <Rect width={shareWidth} height={height} fill={palette[color]} />
         </Svg>
       )}
