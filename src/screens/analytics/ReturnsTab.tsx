@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +27,9 @@ export default function ReturnsTab() {
   const { isRefreshing, refresh } = useRefresh();
   const { accounts, products, titlesByAsin, isLoading } = useStoredReturns(period);
   const sync = useReturnsSync(accounts);
+  const isFocused = useIsFocused();
+  // A covered list measures its rows as zero high, and would then mount all of them.
+  if (!isFocused) return null;
 
   // Rates for a part of the period show only once the rest is known to take a while.
   const isAwaitingImport = sync.isStarting && accounts.some(lacksEarlierDays);
