@@ -35,3 +35,9 @@ test('a poll requested during a lease is not overwritten by its release', async 
 
   expect((await readAccount(stack.firestore, sellerId))?.pollDueAtMs).toBe(NOW_MS + 1);
 });
+
+test('requesting a poll does not bring back a deleted account', async ({ stack }) => {
+  await requestPoll(stack.firestore, 'A1DELETED', NOW_MS);
+
+  expect(await readAccount(stack.firestore, 'A1DELETED')).toBeUndefined();
+});

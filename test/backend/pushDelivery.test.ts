@@ -139,3 +139,21 @@ test('an unsent push is deleted after a day', async ({ stack }) => {
   expect(await listPendingPushes(stack.firestore, SELLER_ID)).toEqual([]);
   expect(await listPushes(stack)).toEqual([]);
 });
+
+test('a phone that disconnects gets neither its unsent push nor a later one', async ({
+  stack,
+  phone,
+}) => {
+  await new TestPhone(stack).connectSeller(SELLER_ID);
+  stack.contextOverrides = { pushSender: failingSender };
+  await stack.control.advanceClock(1);
+  stack.contextOverrides = {};
+
+  await phone.callOperation('disconnectAccount', {
+    sealedToken: phone.sealedTokens.get(SELLER_ID),
+  });
+  await placeOrder(stack, { id: 'later' });
+  await stack.control.advanceClock(5);
+
+  expect(await listPushes(stack)).toEqual([]);
+});

@@ -2,6 +2,7 @@ import {
   GrpcStatus,
   type DocumentReference,
   type Firestore,
+  type Precondition,
   type Timestamp,
 } from 'firebase-admin/firestore';
 import { HOUR_MS } from '../../../core/time';
@@ -32,14 +33,14 @@ function getJobReference(firestore: Firestore, sellerId: string, tickMs: number)
   return getAccountReference(firestore, sellerId).collection('pollJobs').doc(String(tickMs));
 }
 
-/** Returns the new version, or null if the account changed or was deleted after `lastUpdateTime`. */
-async function updateIfUnchanged(
+/** Returns the new version, or null if the account was deleted or fails `precondition`. */
+async function updateSchedule(
   reference: DocumentReference,
   schedule: PollSchedule,
-  lastUpdateTime: Timestamp | undefined,
+  precondition: Precondition = { exists: true },
 ): Promise<Timestamp | null> {
   try {
-    return (await reference.update(schedule, { lastUpdateTime })).writeTime;
+    return (await reference.update(schedule, precondition)).writeTime;
   } catch (error) {
     const { code } = error as { code?: GrpcStatus };
     if (code === GrpcStatus.FAILED_PRECONDITION || code === GrpcStatus.NOT_FOUND) return null;
@@ -47,18 +48,15 @@ async function updateIfUnchanged(
   }
 }
 
-/** Has every task of the account polled no later than `dueAtMs`. */
-export function requestPoll(
+/** Has the next tick run every task of the account. */
+export async function requestPoll(
   firestore: Firestore,
   sellerId: string,
-  dueAtMs: number,
+  nowMs: number,
 ): Promise<void> {
-  const reference = getScheduleReference(firestore, sellerId);
-  return firestore.runTransaction(async (transaction) => {
-    const account = (await transaction.get(reference)).data();
-    if (!account) return;
-    const pollDueAtMs = Math.min(dueAtMs, account.pollDueAtMs ?? Infinity);
-    transaction.update(reference, { pollDueAtMs, taskDueTimes: {} });
+  await updateSchedule(getScheduleReference(firestore, sellerId), {
+    pollDueAtMs: nowMs,
+    taskDueTimes: {},
   });
 }
 
@@ -82,7 +80,9 @@ export async function acquirePollLease(
   if (!account || (account.pollDueAtMs ?? Infinity) > nowMs) return null;
 
   const schedule = { pollDueAtMs: nowMs + durationMs, taskDueTimes: {} };
-  const updateTime = await updateIfUnchanged(snapshot.ref, schedule, snapshot.updateTime);
+  const updateTime = await updateSchedule(snapshot.ref, schedule, {
+    lastUpdateTime: snapshot.updateTime,
+  });
   return updateTime && { account, taskDueTimes: account.taskDueTimes ?? {}, updateTime };
 }
 
@@ -95,7 +95,8 @@ export async function releasePollLease(
   const dueTimesMs = Object.values(taskDueTimes).filter((dueAtMs) => dueAtMs !== null);
   const pollDueAtMs = dueTimesMs.length > 0 ? Math.min(...dueTimesMs) : null;
   const reference = getScheduleReference(firestore, account.sellerId);
-  return (await updateIfUnchanged(reference, { pollDueAtMs, taskDueTimes }, updateTime)) !== null;
+  const precondition = { lastUpdateTime: updateTime };
+  return (await updateSchedule(reference, { pollDueAtMs, taskDueTimes }, precondition)) !== null;
 }
 
 /** A job's id is its tick, so a repeated tick adds no second job. */
