@@ -86,3 +86,12 @@ export function revokeGrants(simulator: Simulator, kind: GrantKind, sellerId: st
     if (grant.kind === kind && grant.sellerId === sellerId) grant.isRevoked = true;
   }
 }
+
+export function listGrants(simulator: Simulator): Grant[] {
+  return [...getState(simulator).grants.values()];
+}
+
+/** Makes a grant from `listGrants` valid again after another scenario was loaded. */
+export function restoreGrant(simulator: Simulator, grant: Grant): void {
+  getState(simulator).grants.set(grant.refreshToken, grant);
+}
