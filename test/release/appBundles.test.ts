@@ -1,16 +1,11 @@
-import { readFileSync, readdirSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { APP_SETTINGS, createTemporaryDirectory, runExpo } from './releaseCommands';
+import { APP_SETTINGS, exportPhoneBundles, findBundlePath, runExpo } from './releaseCommands';
+import { createTemporaryDirectory } from './temporaryDirectory';
 
 const outputDirectory = createTemporaryDirectory();
 
-beforeAll(async () => {
-  // The Hermes compiler ships no binary for Linux on Arm.
-  const hasHermesCompiler = process.platform !== 'linux' || process.arch !== 'arm64';
-  const bytecodeArgs = hasHermesCompiler ? [] : ['--no-bytecode'];
-  await runExpo(['export', '--source-maps', '--output-dir', outputDirectory, ...bytecodeArgs]);
-});
+beforeAll(() => exportPhoneBundles(outputDirectory));
 
 describe.each([
   ['ios', 'expo-widgets'],
@@ -19,10 +14,7 @@ describe.each([
   let sourcePaths: string[];
 
   beforeAll(() => {
-    const bundleDirectory = join(outputDirectory, '_expo/static/js', platform);
-    const bundleName = readdirSync(bundleDirectory).find((name) => !name.endsWith('.map'));
-    const bundlePath = join(bundleDirectory, bundleName);
-    console.log(`${platform} bundle: ${(statSync(bundlePath).size / 1e6).toFixed(2)} MB`);
+    const bundlePath = findBundlePath(outputDirectory, platform);
     sourcePaths = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
   });
 

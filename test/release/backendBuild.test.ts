@@ -4,7 +4,7 @@ import { join, relative, resolve } from 'node:path';
 import { execa, execaCommand } from 'execa';
 import { beforeAll, expect, test, vi } from 'vitest';
 import firebaseConfig from '../../firebase.json';
-import { createTemporaryDirectory } from './releaseCommands';
+import { createTemporaryDirectory } from './temporaryDirectory';
 
 const REQUIRED_PARAMETERS = {
   ADS_CLIENT_ID: 'ads-client',

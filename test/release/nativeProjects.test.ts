@@ -5,7 +5,8 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { APP_SCHEME } from '../../core/appLinks';
 import { WIDGET_NAMES } from '../../src/widgets/widgetPublisher';
-import { createTemporaryDirectory, runExpo } from './releaseCommands';
+import { runExpo } from './releaseCommands';
+import { createTemporaryDirectory } from './temporaryDirectory';
 
 const ANDROID_MAIN = 'android/app/src/main';
 const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;

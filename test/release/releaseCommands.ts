@@ -1,8 +1,7 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { execa, type Options } from 'execa';
-import { afterAll } from 'vitest';
+import { OFFLINE_ENVIRONMENT } from '../../dev/stack/loopback';
 
 export const APP_SETTINGS = {
   SOLDBELL_FIREBASE_API_KEY: 'release-check',
@@ -10,18 +9,32 @@ export const APP_SETTINGS = {
   SOLDBELL_FUNCTIONS_URL: 'https://functions.invalid',
 };
 
-/** A directory outside the checkout, which is removed after the test file. */
-export function createTemporaryDirectory(): string {
-  const directory = mkdtempSync(join(tmpdir(), 'soldbell-release-'));
-  afterAll(() => rmSync(directory, { recursive: true, force: true }));
-  return directory;
-}
-
 /** Runs the Expo CLI for a release, whatever the developer's shell and `.env` files hold. */
 export function runExpo(args: string[], options: Options = {}) {
   return execa('expo', args, {
     ...options,
     preferLocal: true,
-    env: { ...APP_SETTINGS, SOLDBELL_VARIANT: '', EXPO_NO_DOTENV: '1', ...options.env },
+    env: {
+      ...OFFLINE_ENVIRONMENT,
+      ...APP_SETTINGS,
+      SOLDBELL_VARIANT: '',
+      EXPO_NO_DOTENV: '1',
+      ...options.env,
+    },
   });
+}
+
+export async function exportPhoneBundles(outputDirectory: string): Promise<void> {
+  // The Hermes compiler ships no binary for Linux on Arm.
+  const hasHermesCompiler = process.platform !== 'linux' || process.arch !== 'arm64';
+  const bytecodeArgs = hasHermesCompiler ? [] : ['--no-bytecode'];
+  await runExpo(['export', '--source-maps', '--output-dir', outputDirectory, ...bytecodeArgs]);
+}
+
+export function findBundlePath(outputDirectory: string, platform: string): string {
+  const directory = join(outputDirectory, '_expo/static/js', platform);
+  return join(
+    directory,
+    readdirSync(directory).find((name) => !name.endsWith('.map')),
+  );
 }
