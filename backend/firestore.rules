@@ -14,7 +14,7 @@ service cloud.firestore {
     // An account sells in one region, and the largest region has 16 marketplaces.
     function isMarketplaceList(ids) {
       return ids is list && ids.size() <= 16 && ids.hasOnly([
-        'EU', 'ATVPDKIKX0DER', 'A2EUQ1WTGCTBG2', 'A1AM78C64UM0Y8', 'A2Q3Y263D00KWC',
+        'ATVPDKIKX0DER', 'A2EUQ1WTGCTBG2', 'A1AM78C64UM0Y8', 'A2Q3Y263D00KWC',
         'A1F83G8C2ARO7P', 'A1PA6795UKMFR9', 'A13V1IB3VIYZZH', 'APJ6JRA9NG5V4', 'A1RKKUPIHCS9HS',
         'A1805IZSGTT6HS', 'AMEN7PMS3EDWL', 'A28R8C7NBKEWEA', 'A2NODRKZP88ZB9', 'A1C3SOZRARQ6R3',
         'A33AVAJ2PDY3EV', 'A2VIGQ35RCS4UG', 'A17E79C6D8DWNP', 'ARBP9OOSHTCHU', 'AE08WJ6YKNBMC',

@@ -8,6 +8,9 @@ import { handleOauthRequest } from './routes/oauthRoutes';
 import { POLL_TIMEOUT_SECONDS, runPollJob } from './services/polling/pollAccount';
 import { runPollTick } from './services/polling/runPollTick';
 
+// The open endpoints count requests per instance, so this also bounds their overall rate.
+const MAX_HTTP_INSTANCES = 20;
+
 export type BackendServices = {
   secrets: HttpsOptions['secrets'];
   createContext: () => Promise<BackendContext>;
@@ -16,10 +19,11 @@ export type BackendServices = {
 export function createFunctions({ secrets, createContext }: BackendServices) {
   return {
     // One callable serves every operation, so one warm instance answers the whole app.
-    api: onCall({ secrets, memory: '512MiB', timeoutSeconds: 300 }, async (request, response) =>
-      dispatchOperation(await createContext(), request, response),
+    api: onCall(
+      { secrets, memory: '512MiB', timeoutSeconds: 300, maxInstances: MAX_HTTP_INSTANCES },
+      async (request, response) => dispatchOperation(await createContext(), request, response),
     ),
-    oauth: onRequest({ secrets }, async (request, response) =>
+    oauth: onRequest({ secrets, maxInstances: MAX_HTTP_INSTANCES }, async (request, response) =>
       handleOauthRequest(await createContext(), request, response),
     ),
     pollTick: onSchedule(
