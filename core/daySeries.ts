@@ -45,14 +45,17 @@ export function sumRange<Row extends DayRow>(
   zeroRow: Row,
 ): RangeTotal<Row> {
   const rows = selectRows(series, range);
-  const knownRows = rows.filter((row) => row !== null);
-  const unknownDayCount = rows.length - knownRows.length;
-  if (knownRows.length === 0 && unknownDayCount > 0) return { sum: null, unknownDayCount };
-
-  const sum: DayRow = zeroRow.map((_, column) =>
-    knownRows.reduce((total, row) => total + (row[column] ?? 0), 0),
-  );
-  return { sum: sum as Row, unknownDayCount };
+  const columnSums = [...zeroRow];
+  let unknownDayCount = 0;
+  // One pass with plain loops: "All time" sums two years of rows for every marketplace.
+  for (const row of rows) {
+    if (row === null) unknownDayCount += 1;
+    else
+      for (let column = 0; column < row.length; column += 1)
+        columnSums[column] = (columnSums[column] ?? 0) + (row[column] ?? 0);
+  }
+  const isUnknown = unknownDayCount > 0 && unknownDayCount === rows.length;
+  return { sum: isUnknown ? null : (columnSums as DayRow as Row), unknownDayCount };
 }
 
 export function findFirstUnknownDay(series: DaySeries<DayRow> | null, range: DayRange): Day | null {

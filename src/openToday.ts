@@ -1,6 +1,6 @@
-import { StackActions } from '@react-navigation/native';
 import { selectPeriod } from './hooks/usePeriod';
 import { navigationRef } from './navigation';
+import { openDashboard } from './services/session/sessionNavigation';
 import { getAccounts } from './stores/accountsStore';
 import { restoreStores } from './stores/restoreStores';
 import { selectShellTab } from './stores/shellTabStore';
@@ -12,6 +12,6 @@ export async function openToday(): Promise<void> {
   if (getAccounts().length === 0) return;
 
   await selectPeriod({ name: 'today' });
-  selectShellTab('dashboard');
-  if (navigationRef.isReady()) navigationRef.dispatch(StackActions.popTo('Shell'));
+  if (navigationRef.isReady()) openDashboard();
+  else selectShellTab('dashboard');
 }

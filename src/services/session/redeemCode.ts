@@ -16,7 +16,7 @@ import {
   openFirebaseSession,
 } from './firebaseSession';
 import { setSealStatus, writeSealedToken } from './sealedTokens';
-import { openConnectAds, openDashboard } from './sessionNavigation';
+import { openConnectAds, closeConnectAds } from './sessionNavigation';
 
 type Redemption = RequestOf<'redeemSellerCode'>;
 
@@ -78,7 +78,7 @@ async function connectAds(sellerId: string, redemption: Redemption): Promise<Sig
   const { connection } = await callBackend('redeemAdsCode', { sellerId, ...redemption });
   if (!connection) return 'no_ads_profile';
   setAdsConnection(sellerId, { ...connection, isRevoked: false });
-  openDashboard();
+  closeConnectAds();
   return null;
 }
 

@@ -17,3 +17,10 @@ export function openDashboard(): void {
   const shellRoute = navigationRef.getRootState()?.routes.find(({ name }) => name === 'Shell');
   navigationRef.resetRoot({ routes: [{ name: 'Shell', key: shellRoute?.key }] });
 }
+
+/** Returns to the screen that asked for ads. After a seller sign-in there is none. */
+export function closeConnectAds(): void {
+  if (navigationRef.getCurrentRoute()?.name !== 'ConnectAds') return;
+  if (navigationRef.canGoBack()) navigationRef.goBack();
+  else openDashboard();
+}
