@@ -46,6 +46,8 @@ export function createDevFunctions(
     ],
   ]);
   const devControl = onRequest({ timeoutSeconds: 540 }, async (request, response) => {
+    // A HEAD request only asks whether the emulator has loaded the functions.
+    if (request.method === 'HEAD') return void response.sendStatus(204);
     const runAction = actions.get(posix.basename(request.path));
     await runAction?.(await createContext());
     response.sendStatus(runAction ? 204 : 404);

@@ -19,6 +19,12 @@
         max-width: 430px;
         margin: 0 auto;
       }
+      /* The web navigator collapses a covered screen, whose list would then measure its rows as zero.
+         On a phone it keeps its size. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

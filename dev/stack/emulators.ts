@@ -71,7 +71,7 @@ export async function startEmulators({
     readyResources: [
       `tcp:127.0.0.1:${PORTS.auth}`,
       `tcp:127.0.0.1:${PORTS.firestore}`,
-      `${getDefaultAddresses('127.0.0.1').functionsUrl}/devControl/ping`,
+      `${getDefaultAddresses('127.0.0.1').functionsUrl}/devControl`,
     ],
   });
 }

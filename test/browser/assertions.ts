@@ -59,7 +59,7 @@ export async function expectAccessible(page: Page) {
         elements
           .filter(
             (element) =>
-              element.checkVisibility() &&
+              element.checkVisibility({ visibilityProperty: true }) &&
               Math.min(element.offsetWidth, element.offsetHeight) < minSize,
           )
           .map((element) => element.outerHTML.slice(0, 200)),
@@ -76,7 +76,11 @@ export async function expectNoClippedText(page: Page) {
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       const element = node.parentElement;
       // Chip rows scroll sideways, and names may end in an ellipsis.
-      if (!element.checkVisibility() || element.closest('[role=radiogroup], svg')) continue;
+      if (
+        !element.checkVisibility({ visibilityProperty: true }) ||
+        element.closest('[role=radiogroup], svg')
+      )
+        continue;
       const isFigure = /^\D{0,5}\d[\d.,]*\D{0,4}$/.test(node.textContent);
       if (!isFigure && getComputedStyle(element).textOverflow === 'ellipsis') continue;
 
