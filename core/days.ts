@@ -74,6 +74,11 @@ export function listYears(range: DayRange): number[] {
   );
 }
 
+/** The month of `day` as `YYYY-MM`. */
+export function getMonthKey(day: Day): string {
+  return day.slice(0, 7);
+}
+
 /** The calendar month `monthOffset` months from the one that contains `day`. */
 export function getMonthRange(day: Day, monthOffset = 0): DayRange {
   const monthIndex = Number(day.slice(5, 7)) - 1 + monthOffset;

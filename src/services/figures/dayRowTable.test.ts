@@ -54,3 +54,9 @@ test('nothing is written for a disconnected account', async () => {
 
   expect(storedValues.size).toBe(0);
 });
+
+test('the history starts after a corrupt first year that Amazon no longer serves', async () => {
+  storedValues.set(KEY_2026.replace(/2026$/, '2024'), '{');
+
+  expect(await readAllRows()).toEqual([1, 2].map(buildRow));
+});

@@ -9,7 +9,7 @@ import {
   type DayRow,
   type DaySeries,
 } from '../../../core/daySeries';
-import type { Period } from '../../../core/periods';
+import { getAmazonHistoryRange, type Period } from '../../../core/periods';
 import {
   getStorageKey,
   getStoredQueryOptions,
@@ -76,9 +76,12 @@ export function defineDayRowTable<Row extends DayRow>(
     if (validValues.length === 0) return { series: null, fetchedAtMs: null };
 
     const yearSeries: DaySeries<Row>[] = [...validValues];
-    // A corrupt first year must count as unknown days, not as a later start of the history.
-    if (scope === 'all' && years[0] && !values[0])
-      yearSeries.push({ start: getYearRange(years[0]).start, rows: [null] });
+    // A corrupt first year counts as unknown days while Amazon can still serve it. After that, the
+    // history starts later, or "All time" would stay incomplete for good.
+    const oldestAmazonYear = getYear(getAmazonHistoryRange(channel.today).start);
+    const firstYear = years.find((year, index) => values[index] || year >= oldestAmazonYear);
+    if (scope === 'all' && firstYear && !values[years.indexOf(firstYear)])
+      yearSeries.push({ start: getYearRange(firstYear).start, rows: [null] });
     return {
       series: yearSeries.reduce(mergeSeries),
       fetchedAtMs: Math.max(...validValues.map(({ fetchedAtMs }) => fetchedAtMs)),

@@ -1,9 +1,10 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { getMonthRange } from '../../../core/days';
 import { findMarketplaceByCountry } from '../../../core/marketplaces';
 import { summarizeProductAds } from '../../../core/productAdSpend';
 import { installMemoryStorage } from '../../../test/support/memoryStorage';
 import { useAccountsStore } from '../../stores/accountsStore';
+import { getDeviceServices } from '../deviceServices';
 import {
   getProductSumsQueryOptions,
   listStoredBucketNames,
@@ -112,4 +113,26 @@ test('a range with an unreported day is incomplete', async () => {
   await writeProductBuckets(channel, [buildBucket('2027-01-06')]);
 
   expect((await readProductAds('2027-01-06', TODAY)).isComplete).toBe(false);
+});
+
+test('a month that Amazon has partly dropped does not replace the whole stored one', async () => {
+  await writeProductBuckets(channel, [buildBucket('2025-01', 1, 3100)]);
+  const range = { start: '2025-01-08', end: '2025-01-31' };
+
+  await writeProductBuckets(channel, [{ ...buildBucket('2025-01', 1, 2400), range }]);
+
+  expect((await readProductAds('2025-01-01', '2025-01-31')).products).toMatchObject([
+    { spendMinor: 3100 },
+  ]);
+});
+
+test('a bucket that gains a part during a read is not removed as corrupt', async () => {
+  await writeProductBuckets(channel, [buildBucket(TODAY, 2)]);
+  const earlierKeys = [...storedValues.keys()];
+  await writeProductBuckets(channel, [buildBucket(TODAY, 6000)]);
+  vi.spyOn(getDeviceServices().rowStorage, 'getAllKeys').mockResolvedValueOnce(earlierKeys);
+
+  await readProductAds();
+
+  expect((await readProductAds()).products).toHaveLength(6000);
 });

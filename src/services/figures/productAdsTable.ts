@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Channel } from '../../../core/channels';
 import { productBucketSchema, type ProductBucket } from '../../../core/contracts/ads';
-import type { DayRange } from '../../../core/days';
+import { getMonthKey, getMonthRange, type DayRange } from '../../../core/days';
 import {
   addProductColumns,
   listExpiredBucketNames,
@@ -15,7 +15,7 @@ import {
   updateAccountValues,
   type StoragePath,
 } from './accountStorage';
-import { readStoredValues, removeStoredValues, type StoredEntry } from './storedValues';
+import { readStoredValues, type StoredEntry } from './storedValues';
 
 /** Keeps a value under `MAX_VALUE_LENGTH` even with the longest ASINs and amounts. */
 const PART_PRODUCT_COUNT = 5000;
@@ -60,12 +60,19 @@ function splitIntoParts(channel: Channel, { name, range, ...columns }: NamedBuck
   });
 }
 
-/** Replaces whole buckets, except that a report without any product erases no stored one. */
+/** A report's oldest month lacks the days that Amazon no longer keeps. */
+function isTruncatedMonth({ name, range }: NamedBucket): boolean {
+  return name === getMonthKey(range.start) && range.start !== getMonthRange(range.start).start;
+}
+
+/** Replaces whole buckets, but never with a truncated month or from a report without any product. */
 export function writeProductBuckets(channel: Channel, buckets: NamedBucket[]): Promise<void> {
   return updateAccountValues(getPath(channel), async () => {
     const keysByBucket = await listKeysByBucket(channel);
     const isListed = buckets.some(({ asins }) => asins.length > 0);
-    const newBuckets = buckets.filter(({ name }) => isListed || !keysByBucket.has(name));
+    const newBuckets = buckets.filter(
+      (bucket) => !keysByBucket.has(bucket.name) || (isListed && !isTruncatedMonth(bucket)),
+    );
     const newNames = newBuckets.map(({ name }) => name);
     const expiredNames = listExpiredBucketNames(
       new Set([...keysByBucket.keys(), ...newNames]),
@@ -82,28 +89,43 @@ export function writeProductBuckets(channel: Channel, buckets: NamedBucket[]): P
   });
 }
 
-/** A bucket with a corrupt or missing part is removed, so that a sync imports it again. */
-async function readBucketParts(keys: string[]): Promise<ProductBucket[]> {
+/** Empty if any part is corrupt or missing. */
+async function readBucketParts(keys: string[] = []): Promise<ProductBucket[]> {
   const parts = (await readStoredValues(keys, partSchema)).filter((part) => part !== null);
-  if (parts.length === keys.length && parts.every(({ partCount }) => partCount === keys.length))
-    return parts;
-  await removeStoredValues(keys);
-  return [];
+  const isIntact =
+    parts.length === keys.length && parts.every(({ partCount }) => partCount === keys.length);
+  return isIntact ? parts : [];
+}
+
+/** Makes a sync import them again. Each is read once more, since a write may have replaced it. */
+function removeCorruptBuckets(channel: Channel, names: string[]): Promise<void> {
+  return updateAccountValues(getPath(channel), async () => {
+    const keysByBucket = await listKeysByBucket(channel);
+    const corruptKeys: string[] = [];
+    for (const name of names) {
+      const keys = keysByBucket.get(name) ?? [];
+      if ((await readBucketParts(keys)).length === 0) corruptKeys.push(...keys);
+    }
+    return corruptKeys.map((key) => [key, null]);
+  });
 }
 
 async function readProductSums(channel: Channel, range: DayRange): Promise<ProductSums> {
   const keysByBucket = await listKeysByBucket(channel);
   const sums: ProductSums = { totalsByAsin: new Map(), ranges: [] };
+  const corruptNames: string[] = [];
   // One month at a time bounds the memory that a large seller's rows take.
   for (const names of selectBucketNames(new Set(keysByBucket.keys()), range)) {
     const buckets = await Promise.all(
-      names.map((name) => readBucketParts(keysByBucket.get(name) ?? [])),
+      names.map(async (name) => ({ name, parts: await readBucketParts(keysByBucket.get(name)) })),
     );
-    for (const parts of buckets) {
+    for (const { name, parts } of buckets) {
       if (parts[0]) sums.ranges.push(parts[0].range);
+      else corruptNames.push(name);
       for (const part of parts) addProductColumns(sums.totalsByAsin, part);
     }
   }
+  if (corruptNames.length > 0) await removeCorruptBuckets(channel, corruptNames);
   return sums;
 }
 
