@@ -1,9 +1,7 @@
 import type { z } from 'zod';
 import { create } from 'zustand';
 import { KEY_PREFIX, readStoredValue, writeStoredValues } from '../services/figures/storedValues';
-
-/** The keys of the stores whose last write failed. */
-export const useUnsavedStores = create<Record<string, boolean>>(() => ({}));
+import { markStoreSaved, markStoreUnsaved } from './unsavedStores';
 
 /**
  * A zustand store that is saved on every change once `restore` has resolved. zustand's `persist`
@@ -18,10 +16,10 @@ export function createPersistedStore<State extends object>(
   const useStore = create<State>(() => initialState);
   let restoration: Promise<void> | undefined;
 
-  function saveState(state: State): void {
-    writeStoredValues([[key, state]]).then(
-      () => useUnsavedStores.setState({ [key]: false }),
-      () => useUnsavedStores.setState({ [key]: true }),
+  function saveState(): void {
+    writeStoredValues([[key, useStore.getState()]]).then(
+      () => markStoreSaved(key),
+      () => markStoreUnsaved(key, saveState),
     );
   }
 
