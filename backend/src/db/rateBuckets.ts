@@ -53,15 +53,15 @@ export function reserveAccountCalls(
   limit: RateLimit,
   reservation: Reservation,
 ): Promise<number[]> {
-  const reference = getAccountReference(firestore, sellerId)
+  const accountReference = getAccountReference(firestore, sellerId);
+  const reference = accountReference
     .collection('rateBuckets')
     .doc(limit.name) as DocumentReference<RateBucket>;
   return firestore.runTransaction(async (transaction) => {
-    const { bucket, delaysMs } = takeTokens(
-      (await transaction.get(reference)).data(),
-      limit,
-      reservation,
-    );
+    const storedBucket = (await transaction.get(reference)).data();
+    // Buckets are deleted with their account, so only a new one needs this check.
+    if (!storedBucket && !(await transaction.get(accountReference)).exists) return [];
+    const { bucket, delaysMs } = takeTokens(storedBucket, limit, reservation);
     if (delaysMs.length > 0) transaction.set(reference, bucket);
     return delaysMs;
   });

@@ -38,6 +38,8 @@ async function runDueTasks(
 ): Promise<TaskDueTimes> {
   const nowMs = context.getNowMs();
   const tasks = account.revokedAtMs === null ? ACTIVE_ACCOUNT_TASKS : REVOKED_ACCOUNT_TASKS;
+  const nextTickMs = tickMs + MINUTE_MS;
+  let hasFailedTask = false;
 
   async function runTaskIfDue(name: string, runTask: PollTask): Promise<number | null> {
     const { [name]: dueAtMs = tickMs } = taskDueTimes;
@@ -46,14 +48,17 @@ async function runDueTasks(
       return await runTask(context, account, tickMs);
     } catch (error) {
       logFailure(name, error);
-      return tickMs + MINUTE_MS;
+      hasFailedTask = true;
+      return nextTickMs;
     }
   }
 
   const entries = Object.entries(tasks).map(
     async ([name, runTask]) => [name, await runTaskIfDue(name, runTask)] as const,
   );
-  return Object.fromEntries(await Promise.all(entries));
+  const dueTimes = Object.fromEntries(await Promise.all(entries));
+  // A task can fail after it has added pushes to the outbox, and its retry will not raise them again.
+  return hasFailedTask ? { ...dueTimes, pollOutbox: nextTickMs } : dueTimes;
 }
 
 /** Runs the account's due tasks and schedules its next poll. Safe to repeat and to overlap. */
