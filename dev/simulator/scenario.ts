@@ -54,6 +54,8 @@ const campaignSchema = z.object({
   marketplace,
   name: z.string(),
   dailyBudget: amount,
+  /** `dailyBudget` is then the budget of the campaign's whole run. */
+  hasLifetimeBudget: z.boolean().optional(),
   state,
   adProduct: z.string().default('SPONSORED_PRODUCTS'),
   costType: z.string().optional(),

@@ -2,8 +2,9 @@ import Big from 'big.js';
 import { Router, type RequestHandler } from 'express';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
+import type { Campaign } from '../scenario';
 import type { Simulator } from '../simulator';
-import { authorizeProfileRequest, listProfileCampaigns } from './authorization';
+import { authorizeProfileRequest, getProfileDay, listProfileCampaigns } from './authorization';
 import { parseApiRequest } from './campaignEntities';
 
 const AD_PRODUCTS_BY_PREFIX = {
@@ -14,11 +15,13 @@ const AD_PRODUCTS_BY_PREFIX = {
 
 const usageRequestSchema = z.object({ campaignIds: z.array(z.string()).min(1).max(100) });
 
-function sumSpendByCampaign(simulator: Simulator, time: DateTime): Map<string, Big> {
-  const day = time.toISODate();
+function sumSpendByCampaign(
+  simulator: Simulator,
+  includesDay: (day: string) => boolean,
+): Map<string, Big> {
   const sums = new Map<string, Big>();
   for (const { campaignId, date, spend } of simulator.ledger.adDays.values()) {
-    if (date === day) sums.set(campaignId, new Big(spend).plus(sums.get(campaignId) ?? 0));
+    if (includesDay(date)) sums.set(campaignId, new Big(spend).plus(sums.get(campaignId) ?? 0));
   }
   return sums;
 }
@@ -35,8 +38,20 @@ function handleUsageRequest(
     const campaigns = listProfileCampaigns(simulator, profile);
     const now = DateTime.fromMillis(simulator.getNowMs(), { zone: profile.store.timeZone });
     const yesterdayEnd = now.startOf('day').minus({ minutes: 1 });
-    const todaySpend = sumSpendByCampaign(simulator, now);
-    const yesterdaySpend = sumSpendByCampaign(simulator, yesterdayEnd);
+    const today = getProfileDay(simulator, profile);
+    const yesterday = yesterdayEnd.toISODate();
+    const todaySpend = sumSpendByCampaign(simulator, (day) => day === today);
+    const yesterdaySpend = sumSpendByCampaign(simulator, (day) => day === yesterday);
+
+    function readUsage({ id, hasLifetimeBudget }: Campaign) {
+      if (hasLifetimeBudget) {
+        return { spend: sumSpendByCampaign(simulator, (day) => day <= today).get(id), time: now };
+      }
+      // As at Amazon, a campaign that is idle today keeps yesterday's reading.
+      return !todaySpend.has(id) && yesterdaySpend.has(id)
+        ? { spend: yesterdaySpend.get(id), time: yesterdayEnd }
+        : { spend: todaySpend.get(id), time: now };
+    }
 
     const success: object[] = [];
     const error: object[] = [];
@@ -46,16 +61,14 @@ function handleUsageRequest(
         error.push({ index, campaignId, code: 'NOT_FOUND', details: 'Campaign not found' });
         continue;
       }
-      // As at Amazon, a campaign that is idle today keeps yesterday's reading.
-      const isStale = !todaySpend.has(campaignId) && yesterdaySpend.has(campaignId);
-      const spend = (isStale ? yesterdaySpend : todaySpend).get(campaignId) ?? new Big(0);
+      const { spend = new Big(0), time } = readUsage(campaign);
       const budget = Number(campaign.dailyBudget);
       success.push({
         index,
         campaignId,
         budget,
         budgetUsagePercent: budget === 0 ? 0 : spend.times(100).div(budget).toNumber(),
-        usageUpdatedTimestamp: (isStale ? yesterdayEnd : now).toUTC().toISO(),
+        usageUpdatedTimestamp: time.toUTC().toISO(),
       });
     }
     response.status(207).type(mediaType).send(JSON.stringify({ success, error }));

@@ -43,7 +43,7 @@ export function serializeCampaign(campaign: Campaign) {
     budgets: [
       {
         budgetType: 'MONETARY',
-        recurrenceTimePeriod: 'DAILY',
+        recurrenceTimePeriod: campaign.hasLifetimeBudget ? 'LIFETIME' : 'DAILY',
         budgetValue: { monetaryBudgetValue: { monetaryBudget } },
       },
     ],

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { AdProduct, CampaignState } from '../../../../core/contracts/campaigns';
-import { OperationError } from '../../../../core/errors';
 import { callAdsApi, parseAdsResponse, type AdsConnection } from './adsApi';
+import { fetchAllPages } from './fetchAllPages';
 
 export type EntityType = 'campaigns' | 'adGroups' | 'targets';
 
@@ -56,18 +56,14 @@ export async function queryEntities<Entity extends { id: string }>(
     adGroups: entitiesSchema,
     targets: entitiesSchema,
   });
+  const operationName = `query ${entityType}`;
   const idBatches = campaignIds ? splitIntoBatches(campaignIds, campaignFilterSize) : [undefined];
   const entitiesById = new Map<string, Entity>();
 
   for (const idBatch of idBatches) {
-    const usedTokens = new Set<string | undefined>();
-    let nextToken: string | undefined;
-    do {
-      if (usedTokens.has(nextToken))
-        throw new OperationError('unexpected_response', `query ${entityType} repeats a nextToken`);
-      usedTokens.add(nextToken);
+    const pages = await fetchAllPages(operationName, async (nextToken) => {
       const response = await callAdsApi(connection, {
-        operationName: `query ${entityType}`,
+        operationName,
         path: `/adsApi/v1/query/${entityType}`,
         profileId,
         json: {
@@ -79,10 +75,10 @@ export async function queryEntities<Entity extends { id: string }>(
           nextToken,
         },
       });
-      const page = parseAdsResponse(response, pageSchema);
-      for (const entity of page[entityType] ?? []) entitiesById.set(entity.id, entity);
-      nextToken = page.nextToken ?? undefined;
-    } while (nextToken);
+      return parseAdsResponse(response, pageSchema);
+    });
+    const entities = pages.flatMap((page) => page[entityType] ?? []);
+    for (const entity of entities) entitiesById.set(entity.id, entity);
   }
   return [...entitiesById.values()];
 }

@@ -1,6 +1,8 @@
+import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { findMarketplace, type MarketplaceId } from '../../../../core/marketplaces';
 import { adsIdSchema, callAdsApi, parseAdsResponse, type AdsConnection } from './adsApi';
+import { fetchAllPages } from './fetchAllPages';
 
 export type AdsProfile = {
   profileId: string;
@@ -15,7 +17,8 @@ export type AdsProfile = {
 const profilesSchema = z.array(
   z.object({
     profileId: adsIdSchema,
-    timezone: z.string().nullish(),
+    // An unknown zone would invalidate the dates of every report of the advertiser account.
+    timezone: z.string().refine(IANAZone.isValidZone).nullish().catch(null),
     accountInfo: z
       .object({
         marketplaceStringId: z.string().nullish(),
@@ -47,27 +50,30 @@ async function listProfiles(connection: AdsConnection, accessLevel: 'view' | 'ed
   return parseAdsResponse(response, profilesSchema);
 }
 
+async function listAdvertiserAccounts(connection: AdsConnection, filter: object) {
+  const operationName = 'queryAdvertiserAccounts';
+  const pages = await fetchAllPages(operationName, async (nextToken) => {
+    const response = await callAdsApi(connection, {
+      operationName,
+      path: '/adsApi/v1/query/advertiserAccounts',
+      json: { ...filter, maxResults: 100, nextToken },
+    });
+    return parseAdsResponse(response, advertiserAccountsSchema);
+  });
+  return pages.flatMap(({ advertiserAccounts }) => advertiserAccounts ?? []);
+}
+
 /** Maps profile ids to advertiser account ids, preferring a global account. */
 async function fetchAdvertiserAccountIds(connection: AdsConnection): Promise<Map<string, string>> {
   const accountIds = new Map<string, string>();
   // An empty filter lists global accounts only.
   for (const filter of [{}, { isGlobalAccountFilter: { include: [false] } }]) {
-    let nextToken: string | undefined;
-    do {
-      const response = await callAdsApi(connection, {
-        operationName: 'queryAdvertiserAccounts',
-        path: '/adsApi/v1/query/advertiserAccounts',
-        json: { ...filter, maxResults: 100, nextToken },
-      });
-      const page = parseAdsResponse(response, advertiserAccountsSchema);
-      for (const { advertiserAccountId, alternateIds } of page.advertiserAccounts ?? []) {
-        for (const { profileId } of alternateIds ?? []) {
-          if (profileId && !accountIds.has(profileId))
-            accountIds.set(profileId, advertiserAccountId);
-        }
+    const accounts = await listAdvertiserAccounts(connection, filter);
+    for (const { advertiserAccountId, alternateIds } of accounts) {
+      for (const { profileId } of alternateIds ?? []) {
+        if (profileId && !accountIds.has(profileId)) accountIds.set(profileId, advertiserAccountId);
       }
-      nextToken = page.nextToken ?? undefined;
-    } while (nextToken);
+    }
   }
   return accountIds;
 }

@@ -7,14 +7,16 @@ import { findMarketplaceByCountry, type Marketplace } from '../../../../core/mar
 import { SECOND_MS } from '../../../../core/time';
 import { downloadReport } from '../reportDownload';
 
-/** About two million rows, which one call can parse within its timeout. */
-const MAX_PART_BYTE_COUNT = 512 * 2 ** 20;
+/** Of all parts together: about two million rows, which one call can parse within its timeout. */
+const MAX_REPORT_BYTE_COUNT = 512 * 2 ** 20;
 const PART_TIMEOUT_MS = 240 * SECOND_MS;
 // Rows hold labels such as "Sponsored Products", while filters take the enum.
 const SPONSORED_AD_PATTERN = /^sponsored[ _](products|brands|display)$/i;
 const ASIN_PATTERN = /^[A-Za-z0-9][\w-]{0,31}$/;
 // Keeps each number's text, so that no amount passes through a double.
 const ARRAY_OPTIONS = { numberAsString: true, objectMode: true };
+
+export type PartUrls = Iterable<string> | AsyncIterable<string>;
 
 export type AdReportRow = {
   marketplace: Marketplace;
@@ -86,12 +88,21 @@ function parseRow(value: unknown): AdReportRow | null {
   };
 }
 
-async function readPartRows(url: string, addRow: (row: AdReportRow) => void): Promise<void> {
+/** Returns the part's size in bytes after decompression. */
+async function readPartRows(
+  url: string,
+  addRow: (row: AdReportRow) => void,
+  maxByteCount: number,
+): Promise<number> {
   const { stream } = await downloadReport({
     url,
     isGzipped: true,
-    maxByteCount: MAX_PART_BYTE_COUNT,
+    maxByteCount,
     timeoutMs: PART_TIMEOUT_MS,
+  });
+  let byteCount = 0;
+  stream.on('data', (chunk: Buffer) => {
+    byteCount += chunk.length;
   });
   try {
     await pipeline(
@@ -105,6 +116,7 @@ async function readPartRows(url: string, addRow: (row: AdReportRow) => void): Pr
         }
       },
     );
+    return byteCount;
   } catch (cause) {
     if (cause instanceof OperationError) throw cause;
     throw new OperationError('unexpected_response', 'report file does not match its schema', {
@@ -115,8 +127,12 @@ async function readPartRows(url: string, addRow: (row: AdReportRow) => void): Pr
 
 /** Streams each part once, and holds no row after `addRow` returns. */
 export async function readReportRows(
-  partUrls: string[],
+  partUrls: PartUrls,
   addRow: (row: AdReportRow) => void,
+  maxByteCount = MAX_REPORT_BYTE_COUNT,
 ): Promise<void> {
-  for (const url of partUrls) await readPartRows(url, addRow);
+  let remainingByteCount = maxByteCount;
+  for await (const url of partUrls) {
+    remainingByteCount -= await readPartRows(url, addRow, remainingByteCount);
+  }
 }

@@ -2,10 +2,15 @@ import { z } from 'zod';
 import { AD_PRODUCTS } from '../../../../core/contracts/campaigns';
 import type { DayRange } from '../../../../core/days';
 import { OperationError } from '../../../../core/errors';
+import { SECOND_MS } from '../../../../core/time';
 import type { HttpResponse } from '../http';
 import { callAdsApi, parseAdsResponse, type AdsConnection } from './adsApi';
 
 const TOO_LARGE_FAILURE_CODE = '002';
+// With these, a completed report lacks some values of a field, which would be summed as zeros.
+const MISSING_DATA_WARNING_CODES = ['DATE_LIMITED', 'NO_PERMISSION'];
+// Amazon's signed URLs can expire after two minutes.
+const MAX_PART_URL_AGE_MS = 30 * SECOND_MS;
 
 // `campaign.country` needs `campaign.id`, and money needs `budgetCurrency.value`.
 const COMMON_FIELDS = [
@@ -26,8 +31,9 @@ const LAYOUT_FIELDS = {
 
 export type ReportLayout = keyof typeof LAYOUT_FIELDS;
 
-export type AdsReport =
-  { status: 'running' | 'failed' | 'tooLarge' } | { status: 'ready'; partUrls: string[] };
+type AdsReport =
+  | { status: 'running' | 'failed' | 'tooLarge' | 'incomplete' }
+  | { status: 'ready'; partUrls: string[] };
 
 const replySchema = z.object({
   success: z
@@ -37,6 +43,7 @@ const replySchema = z.object({
           reportId: z.string(),
           status: z.string().nullish(),
           failureCode: z.string().nullish(),
+          warnings: z.array(z.object({ warningCodes: z.array(z.string()).nullish() })).nullish(),
           completedReportParts: z.array(z.object({ url: z.string() })).nullish(),
         }),
       }),
@@ -99,14 +106,43 @@ export async function retrieveAdsReport(
     );
   }
 
-  const { status, failureCode, completedReportParts } = parseReport(response);
+  const { status, failureCode, warnings, completedReportParts } = parseReport(response);
   if (status === 'COMPLETED') {
+    const lacksData = warnings
+      ?.flatMap(({ warningCodes }) => warningCodes ?? [])
+      .some((code) => MISSING_DATA_WARNING_CODES.includes(code));
+    if (lacksData) return { status: 'incomplete' };
     return { status: 'ready', partUrls: completedReportParts?.map(({ url }) => url) ?? [] };
   }
   if (status === 'FAILED' || status === 'DELETED') {
     return { status: failureCode === TOO_LARGE_FAILURE_CODE ? 'tooLarge' : 'failed' };
   }
   return { status: 'running' };
+}
+
+async function fetchPartUrls(connection: AdsConnection, reportId: string) {
+  const fetchedAtMs = connection.context.getNowMs();
+  const report = await retrieveAdsReport(connection, reportId);
+  if (report.status !== 'ready') {
+    throw new OperationError('amazon_rejected', `a ready report now has status ${report.status}`);
+  }
+  return { urls: report.partUrls, fetchedAtMs };
+}
+
+/** Yields a ready report's part URLs, and renews them if reading the earlier parts took long. */
+export async function* iteratePartUrls(
+  connection: AdsConnection,
+  reportId: string,
+): AsyncGenerator<string> {
+  let parts = await fetchPartUrls(connection, reportId);
+  for (const index of parts.urls.keys()) {
+    if (connection.context.getNowMs() - parts.fetchedAtMs > MAX_PART_URL_AGE_MS) {
+      parts = await fetchPartUrls(connection, reportId);
+    }
+    const url = parts.urls[index];
+    if (!url) throw new OperationError('unexpected_response', `report no longer has part ${index}`);
+    yield url;
+  }
 }
 
 export async function deleteAdsReport(connection: AdsConnection, reportId: string): Promise<void> {

@@ -10,6 +10,7 @@ import { getReportLayout, resolveReportRange, type AdsReportSpec } from './repor
 /** Twice the longest generation time that Amazon documents. */
 const REPORT_DEADLINE_MS = 6 * HOUR_MS;
 export const TOO_LARGE_DETAIL = 'too_large';
+export const INCOMPLETE_DETAIL = 'incomplete';
 
 /** One advertiser account's queue, with the caller's own profiles in that account. */
 export type AdsQueue = {
@@ -34,6 +35,7 @@ function createDriver(
       // The queue backs off by itself.
       const { status } = await retrieveAdsReport(connection, reportId, { retryCount: 0 });
       if (status === 'tooLarge') return { status: 'failed', detail: TOO_LARGE_DETAIL };
+      if (status === 'incomplete') return { status: 'failed', detail: INCOMPLETE_DETAIL };
       return { status, isRetryable: true };
     },
     cancelReport: (reportId) => deleteAdsReport(connection, reportId),

@@ -3,7 +3,7 @@ import type { AdTableName } from '../../../../core/contracts/ads';
 import type { RequestOf, ResponseOf } from '../../../../core/contracts/operations';
 import { intersectRanges } from '../../../../core/days';
 import { OperationError, getErrorCode } from '../../../../core/errors';
-import { retrieveAdsReport } from '../../amazon/ads/reports';
+import { iteratePartUrls } from '../../amazon/ads/reports';
 import { ReportTooLargeError } from '../../amazon/reportDownload';
 import type { BackendContext } from '../../context';
 import { readReportQueue } from '../../db/reportQueues';
@@ -72,11 +72,8 @@ async function collectReport<Sums>(
   }));
 
   try {
-    const report = await retrieveAdsReport(access.connection, request.reportId);
-    if (report.status !== 'ready') {
-      throw new OperationError('amazon_rejected', `a ready report now has status ${report.status}`);
-    }
-    const sums = await sumReport({ partUrls: report.partUrls, range, marketplaces }, spec);
+    const partUrls = iteratePartUrls(access.connection, request.reportId);
+    const sums = await sumReport({ partUrls, range, marketplaces }, spec);
     return { ...sums, requestedAtMs, isRecent: isRecentReport(spec) };
   } catch (error) {
     await handleReadFailure(context, queueId, request.reportId, error);

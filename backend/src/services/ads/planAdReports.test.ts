@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { listDays } from '../../../../core/days';
 import { getAmazonHistoryRange } from '../../../../core/periods';
+import { HOUR_MS } from '../../../../core/time';
 import { validateReportDefinition } from '../../../../dev/simulator/ads/reportRequest';
 import { getDayInZone } from '../../timeZones';
-import { planAdReports } from './planAdReports';
-import { resolveReportRange } from './reportSpecs';
+import { listReportRequests, planAdReports } from './planAdReports';
+import { getRecentSpec, getReportKey, resolveReportRange } from './reportSpecs';
 
 const firstImports = fc
   .record({
@@ -53,3 +54,31 @@ test('every planned report has dates that Amazon accepts', () => {
     }),
   );
 });
+
+test.each([
+  { ageHours: 23, isRequested: false },
+  { ageHours: 24, isRequested: true },
+])(
+  'an incomplete report is requested again after $ageHours hours: $isRequested',
+  ({ ageHours, isRequested }) => {
+    const timeZone = 'Europe/Paris';
+    const spec = getRecentSpec('campaigns', [timeZone]);
+    const job = {
+      key: getReportKey(spec),
+      spec,
+      status: 'failed',
+      detail: 'incomplete',
+      dueAtMs: Date.UTC(2027, 0),
+    };
+    const marketplaces = [{ timeZone, missingRanges: [], collectedReportIds: [] }];
+    const demand = {
+      tableName: 'campaigns',
+      marketplaces,
+      nowMs: job.dueAtMs + ageHours * HOUR_MS,
+    };
+
+    const requests = listReportRequests(demand, [job], HOUR_MS);
+
+    expect(requests.some(({ key }) => key === job.key)).toBe(isRequested);
+  },
+);

@@ -3,7 +3,7 @@ import { intersectRanges, type DayRange } from '../../../../core/days';
 import { DAY_MS } from '../../../../core/time';
 import type { ReportJob } from '../../db/reportQueues';
 import type { ReportRequest } from '../reports/enqueueReports';
-import { TOO_LARGE_DETAIL } from './adsQueue';
+import { INCOMPLETE_DETAIL, TOO_LARGE_DETAIL } from './adsQueue';
 import {
   getHistoryRange,
   getLatestDay,
@@ -83,6 +83,11 @@ function getMinRequestedAtMs(
   return lacksLastDay ? demand.nowMs : demand.nowMs - refreshIntervalMs;
 }
 
+/** Amazon is likely to omit the same data again, and hourly repeats would exhaust the report quota. */
+function isRetryDeferred(job: Job | undefined, nowMs: number): boolean {
+  return job?.detail === INCOMPLETE_DETAIL && nowMs < job.dueAtMs + DAY_MS;
+}
+
 function createRequest(
   spec: AdsReportSpec,
   minRequestedAtMs: number,
@@ -95,13 +100,18 @@ export function listReportRequests(
   jobs: Job[],
   refreshIntervalMs: number,
 ): ReportRequest<AdsReportSpec>[] {
-  const requests = planAdReports(demand, jobs).map((report) =>
-    createRequest(report.spec, getMinRequestedAtMs(demand, report, refreshIntervalMs)),
-  );
+  const isRequestable = ({ job }: PlannedReport) => !isRetryDeferred(job, demand.nowMs);
+  const requests = planAdReports(demand, jobs)
+    .filter(isRequestable)
+    .map((report) =>
+      createRequest(report.spec, getMinRequestedAtMs(demand, report, refreshIntervalMs)),
+    );
   if (demand.tableName === 'products') return requests;
 
   // Requested ahead once a day, so that a tap on an ad card finds the products ready.
   const minRequestedAtMs = demand.nowMs - Math.max(DAY_MS, refreshIntervalMs);
-  const productReports = expandSpec(getRecentSpec('products', listTimeZones(demand, jobs)), jobs);
-  return [...requests, ...productReports.map(({ spec }) => createRequest(spec, minRequestedAtMs))];
+  const productRequests = expandSpec(getRecentSpec('products', listTimeZones(demand, jobs)), jobs)
+    .filter(isRequestable)
+    .map(({ spec }) => createRequest(spec, minRequestedAtMs));
+  return [...requests, ...productRequests];
 }
