@@ -15,7 +15,7 @@ export default function CountryFlag({
     (letter) => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET,
   );
   return (
-    <Text aria-hidden style={{ fontSize: size }}>
+    <Text aria-hidden allowFontScaling={false} style={{ fontSize: size }}>
       {String.fromCodePoint(...codePoints)}
     </Text>
   );

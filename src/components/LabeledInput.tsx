@@ -1,5 +1,5 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { MIN_TOUCH_SIZE, defineStyles, gaps, radii, usePalette } from '../theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, defineStyles, gaps, radii, usePalette } from '../theme';
 import ThemedText from './ThemedText';
 
 type LabeledInputProps = Omit<TextInputProps, 'style'> & { label: string; errorMessage?: string };
@@ -15,6 +15,7 @@ export default function LabeledInput({ label, errorMessage, ...inputProps }: Lab
       <TextInput
         aria-label={label}
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.textMuted}
         {...inputProps}
         style={[styles.input, errorMessage ? styles.invalidInput : null]}

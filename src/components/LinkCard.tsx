@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { defineStyles, gaps, radii } from '../theme';
+import { StyleSheet } from 'react-native';
+import { gaps } from '../theme';
 import Glyph, { type GlyphName } from './Glyph';
+import GlyphCircle from './GlyphCircle';
+import RowTitle from './RowTitle';
 import SurfaceCard from './SurfaceCard';
-import ThemedText from './ThemedText';
 
 type LinkCardProps = {
   icon: GlyphName;
@@ -23,35 +24,16 @@ export default function LinkCard({
   onPress,
   testID,
 }: LinkCardProps) {
-  const styles = useStyles();
   return (
     <SurfaceCard onPress={onPress} testID={testID} style={styles.card}>
-      <View style={styles.iconCircle}>
-        <Glyph name={icon} />
-      </View>
-      <View style={styles.texts}>
-        <ThemedText variant="heading">{title}</ThemedText>
-        {subtitle ? (
-          <ThemedText variant="caption" color="textMuted">
-            {subtitle}
-          </ThemedText>
-        ) : null}
-      </View>
+      <GlyphCircle name={icon} />
+      <RowTitle variant="heading" title={title} subtitle={subtitle} />
       {accessory}
       <Glyph name="chevron-right" size={22} color="textMuted" />
     </SurfaceCard>
   );
 }
 
-const useStyles = defineStyles((palette) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: gaps.large },
-  iconCircle: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: palette.infoFill,
-  },
-  texts: { flex: 1, gap: 2 },
-}));
+});

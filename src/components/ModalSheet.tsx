@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -33,6 +34,10 @@ export default function ModalSheet({ title, onClose, children, footer, testID }:
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [dragOffset] = useState(() => new Animated.Value(0));
+  const navigation = useNavigation();
+
+  // A tap on a push or a widget can open another screen, which the modal would cover.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)

@@ -3,10 +3,9 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gaps } from '../theme';
 
-type ScrollPageProps = {
-  children: ReactNode;
-  pullToRefresh?: { isRefreshing: boolean; refresh: () => void };
-};
+export type PullToRefresh = { isRefreshing: boolean; refresh: () => void };
+
+type ScrollPageProps = { children: ReactNode; pullToRefresh?: PullToRefresh };
 
 /** A screen's padded, scrolling content, clear of the home bar. */
 export default function ScrollPage({ children, pullToRefresh }: ScrollPageProps) {

@@ -1,15 +1,8 @@
 import { View } from 'react-native';
 import { defineStyles, gaps, radii } from '../theme';
-import type { Choice } from './ChoiceChips';
+import type { SingleChoiceProps } from './ChoiceChips';
 import Tappable from './Tappable';
 import ThemedText from './ThemedText';
-
-type SegmentedToggleProps<Value> = {
-  accessibilityLabel: string;
-  choices: Choice<Value>[];
-  selectedValue: Value;
-  onSelect: (value: Value) => void;
-};
 
 /** Two or three joined choices that share the width of their row. */
 export default function SegmentedToggle<Value extends string>({
@@ -17,7 +10,7 @@ export default function SegmentedToggle<Value extends string>({
   choices,
   selectedValue,
   onSelect,
-}: SegmentedToggleProps<Value>) {
+}: SingleChoiceProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { defineStyles, gaps, radii } from '../theme';
+import RowTitle from './RowTitle';
 import Tappable from './Tappable';
-import ThemedText from './ThemedText';
 
 type SwitchRowProps = {
   title: string;
@@ -31,14 +31,7 @@ export default function SwitchRow({
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.texts}>
-        <ThemedText variant="strong">{title}</ThemedText>
-        {subtitle ? (
-          <ThemedText variant="caption" color="textMuted">
-            {subtitle}
-          </ThemedText>
-        ) : null}
-      </View>
+      <RowTitle title={title} subtitle={subtitle} />
       <View style={[styles.track, value && styles.activeTrack]}>
         <View style={styles.thumb} />
       </View>
@@ -48,7 +41,6 @@ export default function SwitchRow({
 
 const useStyles = defineStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: gaps.large },
-  texts: { flex: 1, gap: 2 },
   track: {
     width: 48,
     padding: 3,

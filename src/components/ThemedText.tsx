@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { textStyles, usePalette, type ColorName, type TextVariant } from '../theme';
+import { MAX_FONT_SCALE, textStyles, usePalette, type ColorName, type TextVariant } from '../theme';
 
 type ThemedTextProps = TextProps & { variant?: TextVariant; color?: ColorName };
 
@@ -10,7 +10,13 @@ export default function ThemedText({
   ...textProps
 }: ThemedTextProps) {
   const palette = usePalette();
-  return <Text {...textProps} style={[styles[variant], { color: palette[color] }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[styles[variant], { color: palette[color] }, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create(textStyles);

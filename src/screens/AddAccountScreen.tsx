@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import DetailLayout from '../components/DetailLayout';
 import ScrollPage from '../components/ScrollPage';
 import SurfaceCard from '../components/SurfaceCard';
+import DetailLayout from './shell/DetailLayout';
 import IconParagraph from './signIn/IconParagraph';
 import SellerSignInForm from './signIn/SellerSignInForm';
 

@@ -1,23 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import DetailLayout from '../components/DetailLayout';
-import InlineBanner from '../components/InlineBanner';
 import ScrollPage from '../components/ScrollPage';
 import StateMessage from '../components/StateMessage';
 import { useChannels } from '../hooks/useChannels';
 import { getDeviceServices } from '../services/deviceServices';
-import { useAccountsStore } from '../stores/accountsStore';
 import { useAlertSettingsStore } from '../stores/alertSettingsStore';
 import AlertCard from './alerts/AlertCard';
 import MarketplaceSwitches from './alerts/MarketplaceSwitches';
 import PermissionBanner from './alerts/PermissionBanner';
 import SpendLimitsForm from './alerts/SpendLimitsForm';
-import PushNotice from './shell/PushNotice';
+import ReconnectBanners from './dashboard/ReconnectBanners';
+import DetailLayout from './shell/DetailLayout';
 
 export default function AlertSettingsScreen() {
   const { t } = useTranslation();
   const channels = useChannels();
   const { sale, health } = useAlertSettingsStore((state) => state.settings);
-  const hasRevokedAccount = useAccountsStore((state) => state.revokedSellerIds.length > 0);
 
   if (!getDeviceServices().push) {
     return (
@@ -33,10 +30,9 @@ export default function AlertSettingsScreen() {
 
   return (
     <DetailLayout title={t('alerts.title')}>
-      <PushNotice />
       <ScrollPage>
         <PermissionBanner />
-        {hasRevokedAccount && <InlineBanner tone="warning" message={t('alerts.accountRevoked')} />}
+        <ReconnectBanners />
         <AlertCard kind="sale">{sale.isEnabled && <MarketplaceSwitches kind="sale" />}</AlertCard>
         <AlertCard kind="health">
           {health.isEnabled && <MarketplaceSwitches kind="health" />}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import ChoiceChips from '../components/ChoiceChips';
+import UnderlineTabs from '../components/UnderlineTabs';
 import { useIsPro } from '../hooks/useIsPro';
 import {
   ANALYTICS_TABS,
@@ -8,17 +8,16 @@ import {
   useAnalyticsViewStore,
   type AnalyticsTab,
 } from '../stores/analyticsViewStore';
-import { gaps } from '../theme';
 import CompareTab from './analytics/CompareTab';
 import EfficiencyTab from './analytics/EfficiencyTab';
 import GrowthTab from './analytics/GrowthTab';
-import LockedTab from './analytics/LockedTab';
 import MonthlyTab from './analytics/MonthlyTab';
 import NetSalesTab from './analytics/NetSalesTab';
 import OrganicTab from './analytics/OrganicTab';
 import ReturnsTab from './analytics/ReturnsTab';
 import SalesChartTab from './analytics/SalesChartTab';
-import PeriodPicker from './period/PeriodPicker';
+import LockedFeature from './paywall/LockedFeature';
+import PeriodBar from './period/PeriodBar';
 
 const TAB_COMPONENTS = {
   sales: SalesChartTab,
@@ -50,22 +49,23 @@ export default function AnalyticsScreen() {
 
   return (
     <View style={styles.screen}>
-      <View style={styles.controls}>
-        <ChoiceChips
-          appearance="underline"
-          accessibilityLabel={t('analytics.tabsLabel')}
-          choices={choices}
-          selectedValue={activeTab}
-          onSelect={(tab) => useAnalyticsViewStore.setState({ activeTab: tab })}
+      <UnderlineTabs
+        accessibilityLabel={t('analytics.tabsLabel')}
+        choices={choices}
+        selectedValue={activeTab}
+        onSelect={(tab) => useAnalyticsViewStore.setState({ activeTab: tab })}
+      />
+      {!isLocked && !MONTHLY_HISTORY_TABS.includes(activeTab) && <PeriodBar />}
+      {isLocked ? (
+        <LockedFeature
+          title={t('analytics.locked.title', { tab: t(`analytics.tabs.${activeTab}`) })}
+          message={t(`analytics.locked.${activeTab}`)}
         />
-        {!isLocked && !MONTHLY_HISTORY_TABS.includes(activeTab) && <PeriodPicker />}
-      </View>
-      {isLocked ? <LockedTab tab={activeTab} /> : <ActiveTab />}
+      ) : (
+        <ActiveTab />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  controls: { gap: gaps.medium, paddingHorizontal: gaps.page, paddingBottom: gaps.tight },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

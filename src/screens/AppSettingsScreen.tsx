@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../components/ActionButton';
-import DetailLayout from '../components/DetailLayout';
 import ScrollPage from '../components/ScrollPage';
 import SectionHeading from '../components/SectionHeading';
 import type { ScreenProps } from '../navigation';
@@ -9,6 +8,7 @@ import AboutSection from './settings/AboutSection';
 import AccountCard from './settings/AccountCard';
 import PrivacySection from './settings/PrivacySection';
 import SubscriptionSection from './settings/SubscriptionSection';
+import DetailLayout from './shell/DetailLayout';
 
 export default function AppSettingsScreen({ navigation }: ScreenProps<'AppSettings'>) {
   const { t } = useTranslation();

@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import DetailLayout from '../components/DetailLayout';
 import GlyphButton from '../components/GlyphButton';
-import ScrollPage from '../components/ScrollPage';
-import StateMessage from '../components/StateMessage';
 import { useIsPro } from '../hooks/useIsPro';
-import { useStackNavigation } from '../navigation';
 import { refetchCampaigns } from '../services/campaigns/syncCampaigns';
 import CampaignManager from './campaigns/CampaignManager';
+import LockedFeature from './paywall/LockedFeature';
+import DetailLayout from './shell/DetailLayout';
 
 export default function CampaignsScreen() {
   const { t } = useTranslation();
-  const { navigate } = useStackNavigation();
   const isPro = useIsPro();
   return (
     <DetailLayout
@@ -30,14 +27,10 @@ export default function CampaignsScreen() {
         <CampaignManager />
       ) : (
         // The subscription can expire while this screen is open.
-        <ScrollPage>
-          <StateMessage
-            icon="lock-outline"
-            title={t('campaigns.locked.title')}
-            message={t('campaigns.locked.message')}
-            action={{ label: t('campaigns.locked.action'), onPress: () => navigate('Paywall', {}) }}
-          />
-        </ScrollPage>
+        <LockedFeature
+          title={t('campaigns.locked.title')}
+          message={t('campaigns.locked.message')}
+        />
       )}
     </DetailLayout>
   );

@@ -3,15 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import DetailLayout from '../components/DetailLayout';
 import LinkCard from '../components/LinkCard';
 import ScrollPage from '../components/ScrollPage';
 import SurfaceCard from '../components/SurfaceCard';
 import ThemedText from '../components/ThemedText';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import type { ScreenProps } from '../navigation';
 import { openDashboard } from '../services/session/sessionNavigation';
 import { useAccountsStore } from '../stores/accountsStore';
 import { useSignInStore } from '../stores/signInStore';
+import DetailLayout from './shell/DetailLayout';
+import PushNotice from './shell/PushNotice';
 import AdsConsentOffer from './signIn/AdsConsentOffer';
 import ConnectedAccountSummary from './signIn/ConnectedAccountSummary';
 import MarketplaceChips from './signIn/MarketplaceChips';
@@ -26,6 +28,7 @@ export default function ConnectAdsScreen({ navigation, route }: ScreenProps<'Con
   // A seller sign-in makes this the first route. From anywhere else it is pushed.
   const followsSignIn = useNavigationState(({ routes }) => routes[0]?.key === route.key);
   const [sellerSignIn] = useState(() => useSignInStore.getState().request);
+  useAndroidBack(followsSignIn ? openDashboard : null);
   if (!account) return null;
 
   if (!followsSignIn) {
@@ -44,6 +47,7 @@ export default function ConnectAdsScreen({ navigation, route }: ScreenProps<'Con
 
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>
+      <PushNotice />
       <ScrollPage>
         <ConnectedAccountSummary account={account} wasAlreadyConnected={wasAlreadyConnected} />
         {wasAlreadyConnected && sellerSignIn && <PrivateRetry request={sellerSignIn} />}

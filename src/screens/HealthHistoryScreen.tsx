@@ -1,9 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getRatingChange } from '../../core/health';
-import DetailLayout from '../components/DetailLayout';
+import PageList from '../components/PageList';
 import SectionHeading from '../components/SectionHeading';
 import StateMessage from '../components/StateMessage';
 import ThemedText from '../components/ThemedText';
@@ -13,10 +11,10 @@ import type { ScreenProps } from '../navigation';
 import { gaps } from '../theme';
 import HealthCard from './health/HealthCard';
 import HealthEntryCard from './health/HealthEntryCard';
+import DetailLayout from './shell/DetailLayout';
 
 export default function HealthHistoryScreen({ route }: ScreenProps<'HealthHistory'>) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const nowMs = useCurrentMinuteMs();
   const { channelHealths } = useAccountHealth();
   const health = channelHealths.find(({ channel }) => channel.key === route.params.channelKey);
@@ -24,7 +22,7 @@ export default function HealthHistoryScreen({ route }: ScreenProps<'HealthHistor
   return (
     <DetailLayout title={t('health.historyTitle')}>
       {health && health.history.length > 0 ? (
-        <FlashList
+        <PageList
           tabIndex={0}
           data={health.history}
           keyExtractor={({ firstTakenAtMs }) => String(firstTakenAtMs)}
@@ -35,8 +33,6 @@ export default function HealthHistoryScreen({ route }: ScreenProps<'HealthHistor
               nowMs={nowMs}
             />
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ padding: gaps.page, paddingBottom: gaps.page + insets.bottom }}
           ListHeaderComponent={
             <View style={styles.header}>
               <HealthCard health={health} />
@@ -61,6 +57,6 @@ export default function HealthHistoryScreen({ route }: ScreenProps<'HealthHistor
 }
 
 const styles = StyleSheet.create({
-  header: { gap: gaps.large },
+  header: { gap: gaps.large, paddingTop: gaps.page },
   footer: { marginTop: gaps.large },
 });

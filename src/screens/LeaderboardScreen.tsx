@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { calculateMonthlyScore } from '../../core/leaderboard/monthlyScore';
 import ActionButton from '../components/ActionButton';
-import DetailLayout from '../components/DetailLayout';
 import InlineBanner from '../components/InlineBanner';
 import ScrollPage from '../components/ScrollPage';
 import StateMessage from '../components/StateMessage';
@@ -20,6 +19,7 @@ import SalesImportProgress from './dashboard/SalesImportProgress';
 import JoinForm from './leaderboard/JoinForm';
 import LeaderList from './leaderboard/LeaderList';
 import StandingCard from './leaderboard/StandingCard';
+import DetailLayout from './shell/DetailLayout';
 
 export default function LeaderboardScreen() {
   const { t } = useTranslation();

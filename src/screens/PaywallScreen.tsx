@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import DetailLayout from '../components/DetailLayout';
 import InlineBanner from '../components/InlineBanner';
 import ScrollPage from '../components/ScrollPage';
 import { useIsPro } from '../hooks/useIsPro';
@@ -8,6 +7,7 @@ import type { ScreenProps } from '../navigation';
 import { getDeviceServices } from '../services/deviceServices';
 import PlanOffer from './paywall/PlanOffer';
 import ProFeatures from './paywall/ProFeatures';
+import DetailLayout from './shell/DetailLayout';
 
 export default function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();

@@ -1,27 +1,26 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { rankProductsBySpend } from '../../core/productRanking';
-import ChoiceChips from '../components/ChoiceChips';
-import DetailLayout from '../components/DetailLayout';
 import StateMessage from '../components/StateMessage';
+import UnderlineTabs from '../components/UnderlineTabs';
 import { useChannels } from '../hooks/useChannels';
 import { usePeriod } from '../hooks/usePeriod';
 import { useProductAds } from '../hooks/useProductAds';
 import { getChannelName } from '../i18n/names';
 import type { ScreenProps } from '../navigation';
-import { defineStyles, gaps } from '../theme';
+import { gaps } from '../theme';
 import AdsStatusNotices from './ads/AdsStatusNotices';
-import PeriodPicker from './period/PeriodPicker';
+import PeriodBar from './period/PeriodBar';
 import CoverageNotes from './products/CoverageNotes';
 import EmptySpendState from './products/EmptySpendState';
 import SpendList from './products/SpendList';
+import DetailLayout from './shell/DetailLayout';
 
 const ALL_CHANNELS = 'all';
 
 export default function ProductAdSpendScreen({ navigation, route }: ScreenProps<'ProductAdSpend'>) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const channels = useChannels();
   const period = usePeriod();
   const { channelProducts, isLoading } = useProductAds(period);
@@ -44,20 +43,15 @@ export default function ProductAdSpendScreen({ navigation, route }: ScreenProps<
 
   return (
     <DetailLayout title={t('products.title')}>
-      <View style={styles.filters}>
-        {channels.length > 1 && (
-          <ChoiceChips
-            appearance="underline"
-            accessibilityLabel={t('products.marketplace')}
-            choices={channelChoices}
-            selectedValue={channelKey}
-            onSelect={(value) => navigation.setParams({ channelKey: value })}
-          />
-        )}
-        <View style={styles.periods}>
-          <PeriodPicker />
-        </View>
-      </View>
+      {channels.length > 1 && (
+        <UnderlineTabs
+          accessibilityLabel={t('products.marketplace')}
+          choices={channelChoices}
+          selectedValue={channelKey}
+          onSelect={(value) => navigation.setParams({ channelKey: value })}
+        />
+      )}
+      <PeriodBar />
       <SpendList
         // A new selection starts at the top.
         key={JSON.stringify([period, channelKey])}
@@ -80,12 +74,4 @@ export default function ProductAdSpendScreen({ navigation, route }: ScreenProps<
   );
 }
 
-const useStyles = defineStyles((palette) => ({
-  filters: {
-    paddingHorizontal: gaps.page,
-    borderBottomWidth: 1,
-    borderColor: palette.border,
-  },
-  periods: { paddingVertical: gaps.medium },
-  header: { gap: gaps.small, paddingTop: gaps.large },
-}));
+const styles = StyleSheet.create({ header: { gap: gaps.small, paddingTop: gaps.medium } });

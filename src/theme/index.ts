@@ -5,6 +5,9 @@ export type { ColorName, Palette, Tone } from './palette';
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** WCAG asks for 200%. iOS offers up to 357%, where one word is wider than a small phone. */
+export const MAX_FONT_SCALE = 2;
+
 export const gaps = { tight: 4, small: 6, medium: 10, large: 12, card: 14, page: 16, section: 24 };
 
 export const radii = { control: 10, row: 12, card: 14, headline: 16, sheet: 20, pill: 999 };

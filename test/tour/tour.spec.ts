@@ -1,6 +1,7 @@
 import { generateScenario } from '../../dev/simulator/demo/generateScenario';
 import type { AppDriver } from '../browser/AppDriver';
 import { expectAccessible, expectNoClippedText } from '../browser/assertions';
+import { submitBidForm } from '../browser/campaignSteps';
 import { expect, test } from '../browser/fixtures';
 import {
   TOUR_STOPS,
@@ -8,6 +9,8 @@ import {
   subscribeOnPaywall,
   tapThrough,
 } from '../browser/screenTour';
+import europe from '../scenarios/europe.json';
+import { placeOrder } from '../support/alerts';
 
 const HOME_ACCOUNT = { sellerId: 'A1HOME', storeName: 'Demo Kitchenware', marketplaces: ['GB'] };
 const GENERATOR_DEFAULTS = {
@@ -50,7 +53,6 @@ const TOURS = [
 
 /** Saves a screenshot in each theme. A finding fails the tour at its end, not at this screen. */
 async function inspectScreen(app: AppDriver, pathPrefix: string): Promise<void> {
-  await app.waitForIdle();
   await expect.soft(expectAccessible(app.page), pathPrefix).resolves.toBeUndefined();
   await expect.soft(expectNoClippedText(app.page), pathPrefix).resolves.toBeUndefined();
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -74,13 +76,61 @@ for (const { seller, isPaid, width, locale, condition = 'online' } of TOURS) {
       if (condition === 'amazonRefuses') await control.forceReply({ path: '/', status: 400 });
       await page.getByTestId('refresh').click();
 
+      await app.waitForIdle();
       await inspectScreen(app, `.cache/tour/${tourName}/dashboard`);
       await app.selectPeriod('last90');
       for (const { name, path } of TOUR_STOPS) {
         await tapThrough(app, path);
+        await app.waitForIdle();
         await inspectScreen(app, `.cache/tour/${tourName}/${name}`);
         await returnToDashboard(app);
       }
     });
   });
 }
+
+test.describe(() => {
+  test.use({ viewport: { width: 320, height: 640 } });
+
+  test('sign-in, sheets and notices are accessible and uncut', async ({ app, page, stack }) => {
+    const [{ sellerId }] = europe.accounts;
+    async function inspectState(name: string, path: string[], readyTestId: string) {
+      await tapThrough(app, path);
+      await page.getByTestId(readyTestId).filter({ visible: true }).first().waitFor();
+      await inspectScreen(app, `.cache/tour/states/${name}`);
+    }
+    async function inspectSheet(name: string, path: string[], readyTestId: string) {
+      await inspectState(name, path, readyTestId);
+      await page.getByRole('button', { name: 'Close' }).click();
+    }
+
+    await stack.control.loadScenario(europe);
+    await app.launch();
+    await inspectState('welcome', [], 'connect-seller');
+    await inspectSheet('countries', ['country-picker'], 'country-US');
+    await app.giveConsent(page.getByTestId('connect-seller'), sellerId);
+    await inspectState('connect-ads', [], 'connect-ads');
+    await app.giveConsent(page.getByTestId('connect-ads'), sellerId);
+    await inspectSheet('explanation', ['explain-headline'], 'headline-explanation');
+    await inspectSheet('custom-range', ['period-custom'], 'apply-range');
+
+    await inspectState('paywall', ['accept-sale-alerts', 'tab-menu', 'menu-campaigns'], 'purchase');
+    await inspectState('selection', ['purchase', 'select-all'], 'bid-by-percent');
+    await inspectState('bid-form', ['bid-by-percent'], 'bid-input');
+    await submitBidForm(page, '10');
+    await inspectState('bid-review', [], 'confirm-changes');
+    await inspectState('bid-outcome', ['confirm-changes'], 'change-summary');
+    await inspectState('rank', ['back', 'menu-leaderboard', 'join-leaderboard'], 'leader-row');
+
+    await tapThrough(app, ['back', 'menu-settings']);
+    await page.getByRole('button', { name: 'Disconnect' }).click();
+    await inspectSheet('disconnect', [], 'confirm-account-action');
+    await placeOrder(stack);
+    await stack.control.advanceClock(5);
+    await inspectState('push-notice', [], 'push-notice');
+
+    await stack.control.revokeGrant(sellerId);
+    await inspectState('reconnect', ['open-push', 'refresh'], 'banner-reconnect');
+    await inspectState('reconnect-alerts', ['tab-menu', 'menu-alerts'], 'banner-reconnect');
+  });
+});

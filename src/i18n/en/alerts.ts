@@ -19,14 +19,10 @@ export const alerts = {
     savedWhileOff: 'Limits saved. Turn on Ad spend above to be alerted.',
     needsLimit: 'Enter a limit for at least one marketplace.',
     invalid: 'Not saved. Correct the marked limits.',
-    needsAds: 'Spend alerts for {{storeName}} need its ads connected on this phone.',
-    connectAds: 'Connect ads',
   },
   saveFailed: 'Not saved. {{reason}}',
   permissionDenied: 'Notifications are turned off for Soldbell, so alerts cannot reach you.',
   openSystemSettings: 'Open settings',
-  accountRevoked:
-    'Alerts have stopped for an account that needs a new sign-in. Reconnect it on the Dashboard.',
   unavailable: {
     title: 'Alerts are unavailable in this build',
     message:

@@ -15,7 +15,6 @@ export const analytics = {
     net: 'See what is left of your sales after ad spend, month by month.',
     organic: 'See how much of your revenue comes from ads, and how much comes without them.',
     efficiency: 'See ACOS, ROAS, CTR, CPC and conversion rate for each marketplace.',
-    unlock: 'Unlock with Pro',
   },
   granularity: { label: 'Interval', day: 'Daily', week: 'Weekly' },
   measure: { label: 'Series', sales: 'Sales', units: 'Units' },

@@ -29,12 +29,7 @@ export const campaigns = {
   locked: {
     title: 'Campaigns needs Soldbell Pro',
     message: 'Subscribe to enable, pause and change bids in bulk.',
-    action: 'See the plan',
   },
-  connectAds: 'Connect ads',
-  notConnected: 'Connect ads to manage the campaigns of {{storeName}}.',
-  lastUpdated: 'Last updated {{time}}.',
-  channelError: '{{names}}: {{reason}}',
   emptyStates: {
     loading: { title: 'Loading campaigns', message: 'A large account can take a minute.' },
     notConnected: {

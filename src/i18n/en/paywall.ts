@@ -1,5 +1,6 @@
 export const paywall = {
   title: 'Soldbell Pro',
+  unlock: 'Unlock with Pro',
   pitch: 'Get more from your ads',
   features: {
     campaigns: { title: 'Campaigns', detail: 'Enable, pause and bid in bulk' },

@@ -72,7 +72,7 @@ export const signIn = {
   banners: {
     reconnect: 'Reconnect',
     sellerRevoked:
-      'Soldbell no longer has access to {{storeName}}, so its figures are not updating.',
+      'Soldbell no longer has access to {{storeName}}, so its updates and alerts have stopped.',
     revoked: 'Soldbell no longer has access to the ads of {{storeName}}. Sales still update.',
     expiring: 'Amazon’s yearly ads permission for {{storeName}} ends soon.',
   },

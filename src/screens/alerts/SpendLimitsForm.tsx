@@ -12,7 +12,7 @@ import { getLocaleTag } from '../../i18n/figures';
 import { describeError, getChannelName } from '../../i18n/names';
 import { useAlertSettingsStore } from '../../stores/alertSettingsStore';
 import { gaps } from '../../theme';
-import ConnectAdsBanners from './ConnectAdsBanners';
+import ConnectAdsBanners from '../ads/ConnectAdsBanners';
 import UnsavedLimitsSheet from './UnsavedLimitsSheet';
 
 /** Typed text by channel key. An empty text means no limit. */

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import PageList from '../../components/PageList';
 import StateMessage from '../../components/StateMessage';
 import type { AnalyticsSummary } from '../../hooks/useAnalyticsSummary';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -36,13 +35,12 @@ export default function AnalyticsList<Item extends CardItem>({
   footer,
 }: AnalyticsListProps<Item>) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const { isRefreshing, refresh } = useRefresh();
+  const pullToRefresh = useRefresh();
   const [hasScrolled, setHasScrolled] = useState(false);
   if (isLoading) return <StateMessage isLoading title={t('common.loading')} />;
 
   return (
-    <FlashList
+    <PageList
       data={items}
       keyExtractor={getItemKey}
       // The key stops a recycled card from keeping another card's selected point.
@@ -66,14 +64,7 @@ export default function AnalyticsList<Item extends CardItem>({
       // Cards below the screen would delay the first frame, so they wait for a scroll.
       drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : 0}
       onScroll={() => setHasScrolled(true)}
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
-      tabIndex={0}
-      contentContainerStyle={{
-        paddingHorizontal: gaps.page,
-        paddingBottom: gaps.page + insets.bottom,
-      }}
+      pullToRefresh={pullToRefresh}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { removeTypedSign, resolveDirection, type BidDirection } from '../../../core/bidInput';
-import ChoiceChips from '../../components/ChoiceChips';
 import LabeledInput from '../../components/LabeledInput';
+import SegmentedToggle from '../../components/SegmentedToggle';
 import ThemedText from '../../components/ThemedText';
 import {
   describeBidInputError,
@@ -48,7 +48,7 @@ export default function BidFields({ form, field, campaignCount, onSubmit }: BidF
   return (
     <>
       {isPercent && (
-        <ChoiceChips
+        <SegmentedToggle
           accessibilityLabel={t('campaigns.form.direction')}
           choices={DIRECTIONS.map((value) => ({
             value,

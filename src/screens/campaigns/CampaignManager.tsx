@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ChangePlan } from '../../../core/campaignPlan';
+import PageList from '../../components/PageList';
 import StateMessage from '../../components/StateMessage';
 import { ALL_SCOPE, useCampaignFilter } from '../../hooks/useCampaignFilter';
 import { useCampaigns } from '../../hooks/useCampaigns';
@@ -34,14 +33,13 @@ function getEmptyStateName({
 
 export default function CampaignManager() {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const campaigns = useCampaigns();
   const filter = useCampaignFilter(campaigns.items);
   const selection = useCampaignSelection(filter.visibleItems);
   // The form outlives the sheet, so that closing the sheet by accident loses no input.
   const form = useBidForm();
   const [request, setRequest] = useState<ChangeRequest | null>(null);
-  const { isRefreshing, refresh } = useRefresh(refetchCampaigns);
+  const pullToRefresh = useRefresh(refetchCampaigns);
   const emptyStateName = getEmptyStateName(campaigns);
 
   function handleClose(): void {
@@ -58,7 +56,7 @@ export default function CampaignManager() {
 
   return (
     <>
-      <FlashList
+      <PageList
         data={filter.visibleItems}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => (
@@ -90,12 +88,7 @@ export default function CampaignManager() {
             message={t(`campaigns.emptyStates.${emptyStateName}.message`)}
           />
         }
-        refreshing={isRefreshing}
-        onRefresh={refresh}
-        // By default the list scrolls to keep a row in place when a filter changes the rows.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: gaps.small + insets.bottom }}
+        pullToRefresh={pullToRefresh}
       />
       <ChangeBar items={campaigns.items} selection={selection} onRequest={setRequest} />
       {request && (
@@ -111,5 +104,5 @@ export default function CampaignManager() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: gaps.medium, padding: gaps.page, paddingBottom: gaps.tight },
+  header: { gap: gaps.medium, paddingTop: gaps.page, paddingBottom: gaps.tight },
 });

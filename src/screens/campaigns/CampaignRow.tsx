@@ -106,7 +106,6 @@ const useStyles = defineStyles((palette) => ({
     alignItems: 'flex-start',
     gap: gaps.medium,
     marginBottom: gaps.medium,
-    marginHorizontal: gaps.page,
     padding: gaps.large,
     borderRadius: radii.row,
     borderWidth: 1,

@@ -1,9 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   countProductRows,
   limitToFreePlan,
@@ -12,6 +9,7 @@ import {
 } from '../../../core/productRanking';
 import FittedFigure from '../../components/FittedFigure';
 import LinkCard from '../../components/LinkCard';
+import PageList from '../../components/PageList';
 import ThemedText from '../../components/ThemedText';
 import ToneTag from '../../components/ToneTag';
 import { useIsPro } from '../../hooks/useIsPro';
@@ -76,14 +74,9 @@ function renderItem({ item }: { item: ListItem }) {
 
 const getItemType = (item: ListItem) => ('currency' in item ? 'heading' : 'row');
 
-// Keyed by rank, so that the scroll position does not follow a product that a new report moves.
-const getItemKey = (_item: ListItem, index: number) => String(index);
-
 export default function SpendList({ rankings, header, emptyState }: SpendListProps) {
-  const insets = useSafeAreaInsets();
   const isPro = useIsPro();
-  const isFocused = useIsFocused();
-  const { isRefreshing, refresh } = useRefresh();
+  const pullToRefresh = useRefresh();
 
   const { items, hiddenCount } = useMemo(() => {
     const visibleRankings = isPro ? rankings : limitToFreePlan(rankings);
@@ -97,27 +90,17 @@ export default function SpendList({ rankings, header, emptyState }: SpendListPro
     };
   }, [isPro, rankings]);
 
-  // Covered rows measure zero, and FlashList would then estimate that all rows fit on the screen.
-  if (!isFocused) return null;
-
   return (
-    <FlashList
+    <PageList
       data={items}
       renderItem={renderItem}
       getItemType={getItemType}
-      keyExtractor={getItemKey}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={
         !isPro && items.length > 0 ? <UnlockRow hiddenCount={hiddenCount} /> : null
       }
-      refreshing={isRefreshing}
-      onRefresh={refresh}
-      tabIndex={0}
-      contentContainerStyle={{
-        paddingHorizontal: gaps.page,
-        paddingBottom: gaps.page + insets.bottom,
-      }}
+      pullToRefresh={pullToRefresh}
       testID="product-list"
     />
   );

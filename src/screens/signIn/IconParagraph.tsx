@@ -1,17 +1,15 @@
-import { View } from 'react-native';
-import Glyph, { type GlyphName } from '../../components/Glyph';
+import { StyleSheet, View } from 'react-native';
+import type { GlyphName } from '../../components/Glyph';
+import GlyphCircle from '../../components/GlyphCircle';
 import ThemedText from '../../components/ThemedText';
-import { defineStyles, gaps, radii } from '../../theme';
+import { gaps } from '../../theme';
 
 type IconParagraphProps = { icon: GlyphName; title: string; detail: string };
 
 export default function IconParagraph({ icon, title, detail }: IconParagraphProps) {
-  const styles = useStyles();
   return (
     <View style={styles.paragraph}>
-      <View style={styles.iconTile}>
-        <Glyph name={icon} />
-      </View>
+      <GlyphCircle name={icon} />
       <View style={styles.texts}>
         <ThemedText variant="heading">{title}</ThemedText>
         <ThemedText color="textMuted">{detail}</ThemedText>
@@ -20,8 +18,7 @@ export default function IconParagraph({ icon, title, detail }: IconParagraphProp
   );
 }
 
-const useStyles = defineStyles((palette) => ({
+const styles = StyleSheet.create({
   paragraph: { flexDirection: 'row', alignItems: 'flex-start', gap: gaps.large },
-  iconTile: { padding: gaps.medium, borderRadius: radii.pill, backgroundColor: palette.infoFill },
   texts: { flex: 1, gap: 2 },
-}));
+});

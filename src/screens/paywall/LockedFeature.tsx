@@ -4,23 +4,16 @@ import ScrollPage from '../../components/ScrollPage';
 import StateMessage from '../../components/StateMessage';
 import SurfaceCard from '../../components/SurfaceCard';
 import { useStackNavigation } from '../../navigation';
-import type { PaidTab } from '../../stores/analyticsViewStore';
 
-export default function LockedTab({ tab }: { tab: PaidTab }) {
+/** Replaces a paid feature on the free plan, and leads to the Paywall. */
+export default function LockedFeature({ title, message }: { title: string; message: string }) {
   const { t } = useTranslation();
   const { navigate } = useStackNavigation();
   return (
     <ScrollPage>
       <SurfaceCard testID="locked-card">
-        <StateMessage
-          icon="lock-outline"
-          title={t('analytics.locked.title', { tab: t(`analytics.tabs.${tab}`) })}
-          message={t(`analytics.locked.${tab}`)}
-        />
-        <ActionButton
-          label={t('analytics.locked.unlock')}
-          onPress={() => navigate('Paywall', {})}
-        />
+        <StateMessage icon="lock-outline" title={title} message={message} />
+        <ActionButton label={t('paywall.unlock')} onPress={() => navigate('Paywall', {})} />
       </SurfaceCard>
     </ScrollPage>
   );

@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { defineStyles, gaps } from '../theme';
-import GlyphButton from './GlyphButton';
-import ThemedText from './ThemedText';
+import GlyphButton from '../../components/GlyphButton';
+import ThemedText from '../../components/ThemedText';
+import { defineStyles, gaps } from '../../theme';
+import PushNotice from './PushNotice';
 
 type DetailLayoutProps = {
   title: string;
   headerAction?: ReactNode;
-  /** A `ScrollPage` or a list. */
+  /** A `ScrollPage` or a `PageList`. */
   children: ReactNode;
 };
 
@@ -36,6 +37,7 @@ export default function DetailLayout({ title, headerAction, children }: DetailLa
         </ThemedText>
         {headerAction}
       </View>
+      <PushNotice />
       {children}
     </KeyboardAvoidingView>
   );
