@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { Channel } from '../../core/channels';
-import { getErrorCode } from '../../core/errors';
+import { getErrorCode, type ErrorCode } from '../../core/errors';
 import type { CountryCode } from '../../core/marketplaces';
 
 export function getCountryName(countryCode: CountryCode): string {
@@ -25,4 +25,9 @@ export function joinChannelNames(items: { channel: Channel }[]): string {
 /** What the seller reads for any error. */
 export function describeError(error: unknown): string {
   return t(`errors.${getErrorCode(error)}`);
+}
+
+/** For a failed sync, which runs again by itself once the phone is online. */
+export function describeSyncError(errorCode: ErrorCode): string {
+  return errorCode === 'network' ? t('dashboard.offline') : t(`errors.${errorCode}`);
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import IconParagraph from '../components/IconParagraph';
 import ScrollPage from '../components/ScrollPage';
 import SurfaceCard from '../components/SurfaceCard';
 import DetailLayout from './shell/DetailLayout';
-import IconParagraph from './signIn/IconParagraph';
 import SellerSignInForm from './signIn/SellerSignInForm';
 
 export default function AddAccountScreen() {

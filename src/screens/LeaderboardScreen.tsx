@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../core/errors';
 import { calculateMonthlyScore } from '../../core/leaderboard/monthlyScore';
 import ActionButton from '../components/ActionButton';
 import InlineBanner from '../components/InlineBanner';
@@ -10,7 +11,7 @@ import { useCurrentMinuteMs } from '../hooks/useCurrentMinuteMs';
 import { useStandingSync } from '../hooks/useLeaderboardSync';
 import { useRefresh } from '../hooks/useRefresh';
 import { formatMoment } from '../i18n/dates';
-import { describeError } from '../i18n/names';
+import { describeError, describeSyncError } from '../i18n/names';
 import { salesTable } from '../services/figures/salesTable';
 import { leaveLeaderboard } from '../services/sync/syncLeaderboard';
 import { useLeaderboardStore } from '../stores/leaderboardStore';
@@ -60,7 +61,7 @@ export default function LeaderboardScreen() {
         {syncError && (
           <InlineBanner
             tone="warning"
-            message={`${age} ${describeError(syncError)}`}
+            message={`${age} ${describeSyncError(getErrorCode(syncError))}`}
             action={{ label: t('common.retry'), onPress: refetch, isBusy: isFetching }}
             testID="leaderboard-stale"
           />

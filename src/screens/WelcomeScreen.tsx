@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import IconParagraph from '../components/IconParagraph';
 import InlineBanner from '../components/InlineBanner';
 import ScrollPage from '../components/ScrollPage';
 import SurfaceCard from '../components/SurfaceCard';
@@ -8,7 +9,6 @@ import ThemedText from '../components/ThemedText';
 import { runSessionMaintenance } from '../services/session/maintainSession';
 import { useSignInStore } from '../stores/signInStore';
 import { gaps } from '../theme';
-import IconParagraph from './signIn/IconParagraph';
 import SellerSignInForm from './signIn/SellerSignInForm';
 import WelcomeHero from './signIn/WelcomeHero';
 
@@ -55,10 +55,10 @@ export default function WelcomeScreen() {
           />
         )}
         <SellerSignInForm />
-        {!areBenefitsFirst && benefits}
         <ThemedText variant="caption" color="textMuted" style={styles.disclaimer}>
           {t('signIn.disclaimer')}
         </ThemedText>
+        {!areBenefitsFirst && benefits}
       </ScrollPage>
     </SafeAreaView>
   );

@@ -12,6 +12,7 @@ import {
 import europe from '../scenarios/europe.json';
 import { placeOrder } from '../support/alerts';
 
+const IMPORT_TIMEOUT_MS = 90_000;
 const HOME_ACCOUNT = { sellerId: 'A1HOME', storeName: 'Demo Kitchenware', marketplaces: ['GB'] };
 const GENERATOR_DEFAULTS = {
   seed: 'tour',
@@ -68,6 +69,7 @@ for (const { seller, isPaid, width, locale, condition = 'online' } of TOURS) {
     test.use({ viewport: { width, height: 2 * width + 72 }, locale });
 
     test(`every screen is accessible and uncut: ${tourName}`, async ({ app, page, control }) => {
+      const hasAllFigures = seller !== 'new' && isPaid && condition === 'online';
       const reportMinutes = condition === 'slowReports' ? 60 : 0;
       await app.signIn({ ...SELLERS[seller](), reportMinutes }, { connectAds: seller !== 'new' });
       if (isPaid) await subscribeOnPaywall(app);
@@ -79,8 +81,10 @@ for (const { seller, isPaid, width, locale, condition = 'online' } of TOURS) {
       await app.waitForIdle();
       await inspectScreen(app, `.cache/tour/${tourName}/dashboard`);
       await app.selectPeriod('last90');
-      for (const { name, path } of TOUR_STOPS) {
+      for (const { name, path, readyTestId } of TOUR_STOPS) {
         await tapThrough(app, path);
+        if (hasAllFigures)
+          await page.getByTestId(readyTestId).first().waitFor({ timeout: IMPORT_TIMEOUT_MS });
         await app.waitForIdle();
         await inspectScreen(app, `.cache/tour/${tourName}/${name}`);
         await returnToDashboard(app);

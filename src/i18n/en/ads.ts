@@ -21,7 +21,7 @@ export const ads = {
     missing: 'Not included yet: {{names}}',
     notConnected: 'Ads are not connected for {{names}}',
     allMissing: 'Ad figures for this period have not arrived yet.',
-    covered: '{{names}}: spend and NET cover {{dates}}',
+    covered: '{{names}}: ad figures cover {{dates}} only',
     ordersMissing: 'Ad orders are not reported yet for {{names}}',
   },
   importing: {
@@ -30,5 +30,6 @@ export const ads = {
   },
   delayed: 'Amazon is not taking ad report requests right now. Soldbell keeps trying.',
   reportFailed: 'Amazon could not produce an ad report. Soldbell asks again in an hour.',
+  syncFailedWithSales: 'Some ad figures were not updated either.',
   syncFailed: 'Some ad figures were not updated. {{reason}}',
 };

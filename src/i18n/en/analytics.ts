@@ -53,7 +53,6 @@ export const analytics = {
     orderShare: '{{share}} of orders',
   },
   ads: {
-    coveredDays: '{{names}}: ad figures cover {{dates}} only',
     notFinal: 'Ad figures for the latest days are not final yet.',
     notReported: 'Not reported yet',
     notConnected: 'Ads not connected',
@@ -62,8 +61,9 @@ export const analytics = {
     title: 'Net Sales in {{currency}}',
     detail: '{{sales}} sales − {{spend}} ads',
     unknown: 'Ad spend or sales are not known yet for {{names}}',
-    incompleteMonths_one: 'The total lacks all or part of {{count}} month. Tap it for details.',
-    incompleteMonths_other: 'The total lacks all or part of {{count}} months. Tap one for details.',
+    incompleteMonths_one: 'The total lacks all or part of {{count}} month. Tap it in the chart.',
+    incompleteMonths_other:
+      'The total lacks all or part of {{count}} months. Tap one in the chart.',
   },
   organic: {
     organic: 'Organic',

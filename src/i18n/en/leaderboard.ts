@@ -3,9 +3,9 @@ export const leaderboard = {
   join: 'Join',
   leave: 'Leave',
   intro: {
-    title: 'See how your month compares',
-    message:
-      'Rank this month’s sales against other Soldbell sellers, under an anonymous handle. Nothing is sent until you join.',
+    title: 'Compare your month',
+    detail:
+      'Rank your sales against other sellers under an anonymous handle. Nothing is sent until you join.',
   },
   disclosure: {
     title: 'What is sent',

@@ -5,9 +5,9 @@ export const paywall = {
   features: {
     campaigns: { title: 'Campaigns', detail: 'Enable, pause and bid in bulk' },
     products: { title: 'Every product', detail: 'Ad spend beyond the top three' },
-    efficiency: { title: 'Ad efficiency', detail: 'ACOS, ROAS, CTR, CPC and more' },
+    efficiency: { title: 'Ad Efficiency', detail: 'ACOS, ROAS, CTR, CPC and more' },
     net: { title: 'Net Sales', detail: 'Sales minus ad spend, by month' },
-    organic: { title: 'Organic vs ad', detail: 'See where revenue comes from' },
+    organic: { title: 'Organic vs Ad', detail: 'See where revenue comes from' },
   },
   staysFree: 'Everything else in Soldbell stays free.',
   planName: 'Monthly plan',

@@ -26,8 +26,8 @@ export const products = {
         'Amazon takes from a few minutes to a few hours to report products. Check back later.',
     },
     offline: {
-      title: 'You are offline',
-      message: 'This period is not saved on this phone yet. It loads when you reconnect.',
+      title: 'Not saved on this phone yet',
+      message: 'This period loads when you are back online.',
     },
     outsideHistory: {
       title: 'No product figures for this period',

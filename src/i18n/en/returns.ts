@@ -18,6 +18,8 @@ export const returns = {
   importing: 'Importing from Amazon, newest first: {{doneCount}} of {{totalCount}} reports',
   waitingTitle: 'Waiting for Amazon’s reports',
   waitingMessage: 'They can take a few minutes. You can leave and come back.',
+  offlineTitle: 'Not saved on this phone yet',
+  offlineMessage: 'This period loads when you are back online.',
   unavailableTitle: 'No return figures for this period yet',
   unavailableMessage:
     'Amazon updates returns every four hours. Check back later, or choose another period.',

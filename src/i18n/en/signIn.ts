@@ -38,7 +38,7 @@ export const signIn = {
   addAccount: 'Add seller account',
   addAccountTitle: 'One dashboard for every region',
   addAccountDetail:
-    'Amazon keeps a separate seller account for the Americas, for Europe, and for countries such as Japan and Australia. Choose any country of the account that you want to add.',
+    'The Americas, Europe, Japan and Australia each need their own sign-in. Choose any country of the account to add.',
   connected: '{{storeName}} is connected',
   alreadyConnected: '{{storeName}} is already connected',
   alreadyConnectedDetail:

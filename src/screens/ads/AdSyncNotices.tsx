@@ -5,12 +5,14 @@ import ProgressNotice from '../../components/ProgressNotice';
 import ThemedText from '../../components/ThemedText';
 import { useAdSyncStatus } from '../../hooks/useAdSyncStatus';
 import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { formatMoment } from '../../i18n/dates';
 import { formatRatio } from '../../i18n/figures';
+import { useSalesProgressStore } from '../../stores/salesProgressStore';
 
 type AdSyncNoticesProps = {
   subject: AdTableName;
-  /** The screen already says when the phone is offline. */
+  /** The screen has a `StaleBanner`, which reports being offline and failed sales syncs. */
   hasOfflineBanner?: boolean;
 };
 
@@ -20,9 +22,14 @@ export default function AdSyncNotices({ subject, hasOfflineBanner }: AdSyncNotic
   const nowMs = useCurrentMinuteMs();
   const { importPercent, isDelayed, hasFailedReport, errorCode, reportedAtMs } =
     useAdSyncStatus(subject);
+  const isOffline = useSyncStatus() === 'offline' || errorCode === 'network';
+  const hasSameSalesError = useSalesProgressStore(({ errorCodes }) =>
+    Object.values(errorCodes).includes(errorCode),
+  );
 
   function getWarning(): string | null {
-    if (errorCode === 'network' && hasOfflineBanner) return null;
+    if (isOffline) return hasOfflineBanner ? null : t('dashboard.offline');
+    if (errorCode && hasOfflineBanner && hasSameSalesError) return t('ads.syncFailedWithSales');
     if (errorCode) return t('ads.syncFailed', { reason: t(`errors.${errorCode}`) });
     if (hasFailedReport) return t('ads.reportFailed');
     return isDelayed ? t('ads.delayed') : null;
@@ -32,7 +39,7 @@ export default function AdSyncNotices({ subject, hasOfflineBanner }: AdSyncNotic
   return (
     <>
       {warning !== null && <InlineBanner tone="warning" message={warning} testID="ads-warning" />}
-      {importPercent !== null && (
+      {importPercent !== null && !isOffline && !errorCode && (
         <ProgressNotice
           message={t(`ads.importing.${subject}`, { percent: formatRatio(importPercent / 100, 0) })}
           doneCount={importPercent}

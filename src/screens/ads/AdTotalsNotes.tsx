@@ -1,15 +1,10 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import { getShortenedRange, type AdSummary, type ChannelAdTotal } from '../../../core/adSummary';
+import type { AdSummary } from '../../../core/adSummary';
 import ThemedText from '../../components/ThemedText';
-import { formatDayRange } from '../../i18n/dates';
 import { joinChannelNames } from '../../i18n/names';
 import { gaps } from '../../theme';
-
-function formatShortenedRange(total: ChannelAdTotal): string | null {
-  const range = getShortenedRange(total, total.range);
-  return range && formatDayRange(range);
-}
+import { describeAdCoverage } from './describeAdCoverage';
 
 function listGapNotes({ channels, currencyLines, adOrderCount }: AdSummary): string[] {
   if (currencyLines.every(({ spendMinor }) => spendMinor === null))
@@ -27,18 +22,12 @@ function listGapNotes({ channels, currencyLines, adOrderCount }: AdSummary): str
       ),
     },
   ] as const;
-  const shortenedRanges = new Set(channels.flatMap((total) => formatShortenedRange(total) ?? []));
 
   return [
     ...groups
       .filter(({ items }) => items.length > 0)
       .map(({ key, items }) => t(`ads.notes.${key}`, { names: joinChannelNames(items) })),
-    ...[...shortenedRanges].map((dates) =>
-      t('ads.notes.covered', {
-        names: joinChannelNames(channels.filter((total) => formatShortenedRange(total) === dates)),
-        dates,
-      }),
-    ),
+    ...describeAdCoverage(channels),
   ];
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ChannelAdTotal } from '../../../core/adSummary';
+import { describeAdCoverage } from '../ads/describeAdCoverage';
 import CardNote from './CardNote';
-import { describeAdCoverage } from './describeAdCoverage';
 
 /** Says where `totals` cover fewer days than the period, and whether they can still change. */
 export default function AdCoverageNotes({ totals }: { totals: ChannelAdTotal[] }) {

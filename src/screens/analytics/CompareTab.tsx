@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { compareChannels, type ComparedChannel } from '../../../core/analytics/comparison';
+import ChannelHeader from '../../components/ChannelHeader';
 import ShareBar from '../../components/charts/ShareBar';
 import LabeledFigure from '../../components/LabeledFigure';
 import SurfaceCard from '../../components/SurfaceCard';
@@ -11,7 +12,6 @@ import { joinChannelNames } from '../../i18n/names';
 import AnalyticsList from './AnalyticsList';
 import CardNote from './CardNote';
 import { useCardStyles } from './cardStyles';
-import ChannelHeader from './ChannelHeader';
 import PeriodNote from './PeriodNote';
 import SalesGapNotes from './SalesGapNotes';
 
@@ -28,9 +28,11 @@ function CompareCard({ item }: { item: ComparedChannel }) {
   return (
     <SurfaceCard testID={`compare-card-${countryCode}`}>
       <ChannelHeader channel={item.channel}>
-        <CardNote
-          text={t('analytics.compare.orderShare', { share: formatRatio(item.orderShare) })}
-        />
+        {item.orderShare !== null && (
+          <CardNote
+            text={t('analytics.compare.orderShare', { share: formatRatio(item.orderShare) })}
+          />
+        )}
       </ChannelHeader>
       <ShareBar share={item.orderShare} />
       <View style={styles.columns}>

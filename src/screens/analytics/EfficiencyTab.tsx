@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calculateEfficiency, sumChannelAds } from '../../../core/analytics/adAnalytics';
+import ChannelHeader from '../../components/ChannelHeader';
 import LabeledFigure from '../../components/LabeledFigure';
 import SurfaceCard from '../../components/SurfaceCard';
 import ToneTag from '../../components/ToneTag';
@@ -12,7 +13,6 @@ import AdsStatusNotices from '../ads/AdsStatusNotices';
 import AdCoverageNotes from './AdCoverageNotes';
 import AnalyticsList from './AnalyticsList';
 import { useCardStyles } from './cardStyles';
-import ChannelHeader from './ChannelHeader';
 import PeriodNote from './PeriodNote';
 
 function EfficiencyCard({ item }: { item: AnalyticsChannel }) {

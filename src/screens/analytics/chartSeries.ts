@@ -12,8 +12,8 @@ import { formatDay, formatDayRange } from '../../i18n/dates';
 import { formatAmount, formatCount, formatOrderCount } from '../../i18n/figures';
 import { joinChannelNames } from '../../i18n/names';
 import type { ChartMeasure } from '../../stores/analyticsViewStore';
+import { describeAdCoverage } from '../ads/describeAdCoverage';
 import { getNetColor } from '../ads/getNetColor';
-import { describeAdCoverage } from './describeAdCoverage';
 
 // On a longer axis, labels name the month and year instead of the day.
 const MAX_DAY_LABELLED_DAY_COUNT = 200;

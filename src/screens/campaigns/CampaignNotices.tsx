@@ -19,7 +19,7 @@ export default function CampaignNotices({ staleChannels, onRetry }: CampaignNoti
   errorCodes.delete('auth_revoked');
   errorCodes.delete('ads_revoked');
   const sentences = [...errorCodes].map((code): string => {
-    if (code === 'network') return t('errors.network');
+    if (code === 'network') return t('dashboard.offline');
     const names = joinChannelNames(staleChannels.filter(({ errorCode }) => errorCode === code));
     return t('dashboard.channelError', { names, reason: t(`errors.${code}`) });
   });

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_RATING, getRatingChange } from '../../../core/health';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../core/time';
-import CountryFlag from '../../components/CountryFlag';
+import ChannelHeader from '../../components/ChannelHeader';
 import Glyph from '../../components/Glyph';
 import SurfaceCard from '../../components/SurfaceCard';
 import ThemedText from '../../components/ThemedText';
@@ -10,7 +10,6 @@ import type { ChannelHealth } from '../../hooks/useAccountHealth';
 import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { formatMoment } from '../../i18n/dates';
 import { formatCount } from '../../i18n/figures';
-import { getChannelName } from '../../i18n/names';
 import { gaps } from '../../theme';
 import HealthStatusTag from './HealthStatusTag';
 import RatingChange from './RatingChange';
@@ -46,15 +45,11 @@ export default function HealthCard({ health, onPress, testID }: HealthCardProps)
       testID={testID}
       style={styles.card}
     >
-      <View style={styles.row}>
-        <CountryFlag countryCode={channel.marketplace.countryCode} />
-        <ThemedText variant="heading" style={styles.name}>
-          {getChannelName(channel)}
-        </ThemedText>
+      <ChannelHeader channel={channel}>
         {latest && <HealthStatusTag status={latest.status} testID="health-status" />}
         {onPress && <Glyph name="chevron-right" size={22} color="textMuted" />}
-      </View>
-      <View style={[styles.row, styles.ratingRow]}>
+      </ChannelHeader>
+      <View style={styles.ratingRow}>
         <View
           accessible
           role="group"
@@ -85,8 +80,11 @@ export default function HealthCard({ health, onPress, testID }: HealthCardProps)
 
 const styles = StyleSheet.create({
   card: { gap: gaps.small },
-  row: { flexDirection: 'row', alignItems: 'center', gap: gaps.small },
-  name: { flex: 1 },
-  ratingRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  ratingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   rating: { flexDirection: 'row', alignItems: 'baseline', gap: gaps.small },
 });

@@ -10,10 +10,10 @@ import {
 import { generateHandle } from '../../../core/leaderboard/generateHandle';
 import { RATES_DAY } from '../../../core/leaderboard/salesBucket';
 import ActionButton from '../../components/ActionButton';
+import IconParagraph from '../../components/IconParagraph';
 import InlineBanner from '../../components/InlineBanner';
 import LabeledFigure from '../../components/LabeledFigure';
 import LabeledInput from '../../components/LabeledInput';
-import StateMessage from '../../components/StateMessage';
 import SurfaceCard from '../../components/SurfaceCard';
 import ThemedText from '../../components/ThemedText';
 import { formatDay } from '../../i18n/dates';
@@ -49,11 +49,13 @@ export default function JoinForm({ score }: { score: MonthlyScore | null }) {
 
   return (
     <>
-      <StateMessage
-        icon="podium"
-        title={t('leaderboard.intro.title')}
-        message={t('leaderboard.intro.message')}
-      />
+      <SurfaceCard>
+        <IconParagraph
+          icon="podium"
+          title={t('leaderboard.intro.title')}
+          detail={t('leaderboard.intro.detail')}
+        />
+      </SurfaceCard>
       <SurfaceCard>
         <ThemedText role="heading" variant="heading">
           {t('leaderboard.disclosure.title')}

@@ -39,10 +39,7 @@ export default function ProFeatures() {
 }
 
 const useStyles = defineStyles((palette) => ({
-  // Growing moves the purchase button down, within reach of a thumb.
   card: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
     gap: gaps.medium,
     padding: gaps.page,
     borderRadius: radii.headline,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
+import IconParagraph from '../../components/IconParagraph';
 import SurfaceCard from '../../components/SurfaceCard';
 import { useAdsConsentStatus } from '../../hooks/useAdsConsentStatus';
-import IconParagraph from './IconParagraph';
 import SignInButton from './SignInButton';
 import SignInNotice from './SignInNotice';
 

@@ -11,6 +11,6 @@ export function describeAdCoverage(totals: ChannelAdTotal[]): string[] {
   });
   return [...new Set(shortenedChannels.map(({ dates }) => dates))].map((dates) => {
     const names = joinChannelNames(shortenedChannels.filter((item) => item.dates === dates));
-    return t('analytics.ads.coveredDays', { names, dates });
+    return t('ads.notes.covered', { names, dates });
   });
 }

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import type { GlyphName } from '../../components/Glyph';
-import GlyphCircle from '../../components/GlyphCircle';
-import ThemedText from '../../components/ThemedText';
-import { gaps } from '../../theme';
+import { gaps } from '../theme';
+import type { GlyphName } from './Glyph';
+import GlyphCircle from './GlyphCircle';
+import ThemedText from './ThemedText';
 
 type IconParagraphProps = { icon: GlyphName; title: string; detail: string };
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Channel } from '../../../core/channels';
-import CountryFlag from '../../components/CountryFlag';
-import ThemedText from '../../components/ThemedText';
-import { getChannelName } from '../../i18n/names';
-import { gaps } from '../../theme';
+import type { Channel } from '../../core/channels';
+import { getChannelName } from '../i18n/names';
+import { gaps } from '../theme';
+import CountryFlag from './CountryFlag';
+import ThemedText from './ThemedText';
 
 type ChannelHeaderProps = { channel: Channel; children?: ReactNode };
 
