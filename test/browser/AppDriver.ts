@@ -2,6 +2,7 @@ import { expect, type Locator, type Page, type Request, type Route } from '@play
 import { getTestLogin } from '../../dev/credentials';
 import type { ScenarioInput } from '../../dev/simulator/scenario';
 import type { TestStack } from '../support/testStack';
+import { TestPhone } from '../support/testPhone';
 
 const abortAsOffline = (route: Route) => route.abort('internetdisconnected');
 
@@ -50,8 +51,33 @@ export class AppDriver {
     ]);
   }
 
+  /** The same flow with the popup played over HTTP, which saves a second for each consent. */
+  private async giveConsentOverHttp(trigger: Locator, sellerId: string): Promise<void> {
+    await trigger.waitFor();
+    const popup = await this.page.evaluateHandle(() => {
+      const { open } = window;
+      const url = new Promise((resolve) => {
+        window.open = (startUrl) => {
+          window.open = open;
+          resolve(startUrl);
+          return { close() {} };
+        };
+      });
+      return { url };
+    });
+    await trigger.click();
+    const phone = new TestPhone(this.stack);
+    const signInPage = await phone.navigate(new URL(await popup.evaluate(({ url }) => url)));
+    const { url } = await phone.allowAccess(signInPage, sellerId);
+    await this.page.evaluate((message) => window.postMessage(message), { url: url.href, expoSender: url.searchParams.get('state') });
+  }
+
   /** Loads `scenario`, signs in to each of its accounts and waits for the first sales sync. */
   async signIn(scenario: ScenarioInput, { connectAds = false } = {}): Promise<void> {
+    // The acceptance checks, which run on the Functions emulator, use the real popup.
+    const giveConsent = (testId: string, sellerId: string) =>
+      this.stack.usesFunctionsEmulator ? this.giveConsent(this.page.getByTestId(testId), sellerId) : this.giveConsentOverHttp(this.page.getByTestId(testId), sellerId);
+
     await this.stack.control.loadScenario(scenario);
     await this.launch();
     for (const [index, { sellerId }] of (scenario.accounts ?? []).entries()) {
@@ -59,8 +85,8 @@ export class AppDriver {
         await this.openMenuItem('settings');
         await this.page.getByTestId('add-account').click();
       }
-      await this.giveConsent(this.page.getByTestId('connect-seller'), sellerId);
-      if (connectAds) await this.giveConsent(this.page.getByTestId('connect-ads'), sellerId);
+      await giveConsent('connect-seller', sellerId);
+      if (connectAds) await giveConsent('connect-ads', sellerId);
       else await this.page.getByTestId('skip-ads').click();
       await this.waitForSalesSync();
     }

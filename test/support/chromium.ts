@@ -1,7 +1,8 @@
 import which from 'which';
 import { SetupError } from '../../dev/stack/prerequisites';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+// The headless shell comes first, since it uses the least CPU.
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
 export function findChromium(): string {
   const executablePath =

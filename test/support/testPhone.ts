@@ -31,7 +31,8 @@ export class TestPhone {
     init: RequestInit = {},
     editUrl?: ConsentOptions['editUrl'],
   ): Promise<{ url: URL; status?: number; html: string }> {
-    if (!startUrl.protocol.startsWith('http')) return { url: startUrl, html: '' };
+    const returnsToApp = !startUrl.protocol.startsWith('http') || startUrl.origin === this.stack.addresses.appUrl;
+    if (returnsToApp) return { url: startUrl, html: '' };
     if (startUrl.hostname !== 'localhost')
       throw new Error(`redirect leaves this machine: ${startUrl}`);
     const response = await fetch(startUrl, {
@@ -69,8 +70,7 @@ export class TestPhone {
   }
 
   /** Signs in on the simulator's page and allows access. */
-  async giveConsent(sellerId: string, { startParameters, editUrl }: ConsentOptions = {}) {
-    const { codeVerifier, ...signInPage } = await this.startConsent(sellerId, startParameters);
+  async allowAccess(signInPage: { url: URL; html: string }, sellerId: string, editUrl?: ConsentOptions['editUrl']) {
     const formPath = /action="([^"]+)"/.exec(signInPage.html)?.[1];
     if (!formPath)
       throw new Error(`expected the sign-in form at ${signInPage.url}, got: ${signInPage.html}`);
@@ -78,7 +78,12 @@ export class TestPhone {
     const formUrl = new URL(formPath, signInPage.url);
     const body = new URLSearchParams({ email: getTestLogin(sellerId), password: 'any' });
     await this.navigate(formUrl, { method: 'POST', body });
-    const result = await this.navigate(new URL('allow', formUrl), { method: 'POST' }, editUrl);
+    return this.navigate(new URL('allow', formUrl), { method: 'POST' }, editUrl);
+  }
+
+  async giveConsent(sellerId: string, { startParameters, editUrl }: ConsentOptions = {}) {
+    const { codeVerifier, ...signInPage } = await this.startConsent(sellerId, startParameters);
+    const result = await this.allowAccess(signInPage, sellerId, editUrl);
     return {
       ...result,
       code: result.url.searchParams.get('code'),

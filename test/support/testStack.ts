@@ -63,6 +63,7 @@ export async function startTestStack({ usesFunctionsEmulator = false } = {}) {
 
   const stack = {
     addresses,
+    usesFunctionsEmulator,
     simulator: simulatorServer.simulator,
     control: createSimulatorControl(addresses.simulatorUrl),
     firestore: getProjectFirestore(addresses.firestoreProjectId),
