@@ -66,7 +66,13 @@ export async function startEmulators({
       '--config',
       configPath,
     ],
-    environment: { XDG_CONFIG_HOME: createCliConfigHome() },
+    environment: {
+      XDG_CONFIG_HOME: createCliConfigHome(),
+      // Java's optimizing compiler costs the Firestore emulator more CPU than it saves.
+      JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 -XX:+UseSerialGC ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
+      // The default of ten seconds is too short while Metro is bundling.
+      FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+    },
     workingDirectory: CACHE_DIRECTORY,
     readyResources: [
       `tcp:127.0.0.1:${PORTS.auth}`,

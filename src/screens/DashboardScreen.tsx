@@ -4,20 +4,21 @@ import { summarizeSales } from '../../core/salesSummary';
 import ScrollPage from '../components/ScrollPage';
 import { useChannelAds } from '../hooks/useChannelAds';
 import { useChannelSeries } from '../hooks/useChannelSeries';
+import { useIsFirstFramePainted } from '../hooks/useIsFirstFramePainted';
 import { usePeriod } from '../hooks/usePeriod';
 import { useRefresh } from '../hooks/useRefresh';
 import { getHistoryScope } from '../services/figures/dayRowTable';
 import { salesTable } from '../services/figures/salesTable';
 import AdTotalsCard from './dashboard/AdTotalsCard';
 import HeadlineCard from './dashboard/HeadlineCard';
+import MarketplaceList from './dashboard/MarketplaceList';
 import ReconnectBanners from './dashboard/ReconnectBanners';
 import SaleAlertOffer from './dashboard/SaleAlertOffer';
 import SalesImportProgress from './dashboard/SalesImportProgress';
 import StaleBanner from './dashboard/StaleBanner';
 import TodayLine from './dashboard/TodayLine';
+import UnsavedSettingsBanner from './dashboard/UnsavedSettingsBanner';
 import PeriodPicker from './period/PeriodPicker';
-import { useIsFirstFramePainted } from '../hooks/useIsFirstFramePainted';
-import MarketplaceList from './dashboard/MarketplaceList';
 
 export default function DashboardScreen() {
   const isFirstFramePainted = useIsFirstFramePainted();
@@ -36,11 +37,16 @@ export default function DashboardScreen() {
       <PeriodPicker />
       <ReconnectBanners />
       <StaleBanner channelSales={channelSeries} />
+      <UnsavedSettingsBanner />
       <SalesImportProgress channelSales={channelSeries} />
       <HeadlineCard period={period} summary={summary} />
-      {isFirstFramePainted && (<><AdTotalsCard summary={summary} channelAds={channelAds} />
-<SaleAlertOffer />
-<MarketplaceList summary={summary} channelAds={channelAds} /></>)}
+      {isFirstFramePainted && (
+        <>
+          <AdTotalsCard summary={summary} channelAds={channelAds} />
+          <SaleAlertOffer />
+          <MarketplaceList summary={summary} channelAds={channelAds} />
+        </>
+      )}
     </ScrollPage>
   );
 }

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PillTabs from '../components/PillTabs';
+import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useIsFirstFramePainted } from '../hooks/useIsFirstFramePainted';
 import { SHELL_TABS, selectShellTab, useShellTabStore } from '../stores/shellTabStore';
 import { defineStyles } from '../theme';
 import AccountHealthScreen from './AccountHealthScreen';
@@ -9,9 +11,10 @@ import AnalyticsScreen from './AnalyticsScreen';
 import DashboardScreen from './DashboardScreen';
 import FeatureMenuScreen from './FeatureMenuScreen';
 import PushNotice from './shell/PushNotice';
-import StatusStrip from './shell/StatusStrip';
-import { useIsFirstFramePainted } from '../hooks/useIsFirstFramePainted';
 import ShellSyncs from './shell/ShellSyncs';
+import StatusStrip from './shell/StatusStrip';
+
+const showDashboard = () => selectShellTab('dashboard');
 
 export default function ShellScreen() {
   const { t } = useTranslation();
@@ -19,6 +22,7 @@ export default function ShellScreen() {
   const insets = useSafeAreaInsets();
   const activeTab = useShellTabStore((state) => state.activeTab);
   const isFirstFramePainted = useIsFirstFramePainted();
+  useAndroidBack(activeTab === 'dashboard' ? null : showDashboard);
 
   const tabs = SHELL_TABS.map((value) => ({
     value,

@@ -20,6 +20,8 @@ export const dashboard = {
   lastUpdated: 'Last updated {{time}}.',
   neverUpdated: 'Not updated yet.',
   offline: 'You are offline. Figures update when you reconnect.',
+  unsavedSettings:
+    'Your latest settings could not be saved on this phone. Free some space, then try again.',
   channelError: '{{names}}: {{reason}}',
   trend: 'Last 14 days',
   trendDescription: 'Orders on each of the last 14 days: {{counts}}',

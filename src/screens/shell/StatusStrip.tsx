@@ -26,7 +26,13 @@ export default function StatusStrip() {
   return (
     <View style={styles.strip}>
       <BellMark size={24} />
-      <ThemedText role="heading" variant="strong" numberOfLines={1} style={styles.storeName}>
+      <ThemedText
+        role="heading"
+        variant="strong"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={styles.storeName}
+      >
         {accounts.length > 1
           ? t('shell.moreStores', { storeName, count: accounts.length - 1 })
           : storeName}
