@@ -13,6 +13,7 @@ import {
   type AccountCaller,
   type UserCaller,
 } from '../services/accounts/accountAccess';
+import { enforceOpenEndpointLimits } from './openEndpointLimits';
 
 export type Call<Request, Chunk> = {
   context: BackendContext;
@@ -26,13 +27,8 @@ export type Call<Request, Chunk> = {
 
 export type Route<Request, Response, Chunk> = (call: Call<Request, Chunk>) => Promise<Response>;
 
-/** The routes for one group of operations, such as `Routes<typeof salesOperations>`. */
-export type Routes<Operations> = {
-  [Name in keyof Operations & OperationName]: Route<
-    RequestOf<Name>,
-    ResponseOf<Name>,
-    ChunkOf<Name>
-  >;
+export type Routes = {
+  [Name in OperationName]: Route<RequestOf<Name>, ResponseOf<Name>, ChunkOf<Name>>;
 };
 
 type Service<Caller, Request, Response, Chunk> = (
@@ -45,6 +41,20 @@ type Service<Caller, Request, Response, Chunk> = (
 export function requireUserId(userId: string | null): string {
   if (userId === null) throw new OperationError('unauthenticated', 'request has no ID token');
   return userId;
+}
+
+/** A route that needs no ID token, because its request carries a credential of its own. */
+export function defineOpenRoute<Request, Response>(
+  service: (
+    context: BackendContext,
+    request: Request,
+    callerId: string | null,
+  ) => Promise<Response>,
+): Route<Request, Response, never> {
+  return async ({ context, userId, rawRequest, parseRequest }) => {
+    enforceOpenEndpointLimits(rawRequest);
+    return service(context, parseRequest(), userId);
+  };
 }
 
 /** A route for any user who holds at least one active account. */
