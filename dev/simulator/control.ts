@@ -2,8 +2,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { revokeGrants } from './auth/grants';
 import type { Simulator } from './simulator';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from './time';
 
 const advanceSchema = z.object({
   minutes: z.number().nonnegative(),

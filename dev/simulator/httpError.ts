@@ -1,3 +1,5 @@
+import type { Response } from 'express';
+
 /** Thrown by a handler to answer with `status` and a JSON `body`. */
 export class HttpError extends Error {
   readonly status: number;
@@ -8,4 +10,9 @@ export class HttpError extends Error {
     this.status = status;
     this.body = body;
   }
+}
+
+/** The host behind presigned URLs answers in XML. */
+export function sendFileHostError(response: Response, status: number, code: string): void {
+  response.status(status).type('xml').send(`<Error><Code>${code}</Code></Error>`);
 }

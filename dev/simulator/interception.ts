@@ -22,10 +22,6 @@ const getState = defineScenarioState(() => ({
   forcedReplies: [] as z.output<typeof forcedReplySchema>[],
 }));
 
-export function addForcedReply(simulator: Simulator, reply: ForcedReply): void {
-  getState(simulator).forcedReplies.push(forcedReplySchema.parse(reply));
-}
-
 function truncateResponse(response: Response): void {
   response.end = (body?: unknown) => {
     const bytes = Buffer.from((body ?? '') as string | Buffer);
@@ -63,7 +59,7 @@ export function createInterceptionControl(simulator: Simulator): Router {
       response.json(getState(simulator).calls);
     })
     .post('/reply', (request, response) => {
-      addForcedReply(simulator, request.body);
+      getState(simulator).forcedReplies.push(forcedReplySchema.parse(request.body));
       response.json({});
     })
     .delete('/reply', (_request, response) => {

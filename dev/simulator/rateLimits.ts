@@ -1,6 +1,6 @@
 import { defineScenarioState, type Simulator } from './simulator';
 
-export type Quota = { perSecond: number; burst: number };
+type Quota = { perSecond: number; burst: number };
 
 const getBuckets = defineScenarioState(
   () => new Map<string, { tokenCount: number; refilledAtMs: number }>(),

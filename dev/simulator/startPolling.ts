@@ -1,6 +1,7 @@
 import type { Simulator } from './simulator';
+import { MINUTE_MS } from './time';
 
-const TICK_INTERVAL_MS = 60_000;
+const TICK_INTERVAL_MS = MINUTE_MS;
 
 /** Stands in for Cloud Scheduler: runs the backend's polling job once per real minute. */
 export function startPolling(simulator: Simulator): void {

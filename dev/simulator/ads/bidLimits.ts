@@ -4,7 +4,7 @@ import type { Campaign } from '../scenario';
 import type { Simulator } from '../simulator';
 import { STORES, getStore } from '../stores';
 import { authorizeProfileRequest } from './authorization';
-import { parseApiRequest } from './campaignEntities';
+import { parseApiRequest } from './parseApiRequest';
 
 const MEDIA_TYPE =
   'application/vnd.AdsApiValidationConfigsServiceLambda.TargetingClausesResource.v1+json';

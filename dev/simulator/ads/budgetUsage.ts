@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Campaign } from '../scenario';
 import type { Simulator } from '../simulator';
 import { authorizeProfileRequest, getProfileDay, listProfileCampaigns } from './authorization';
-import { parseApiRequest } from './campaignEntities';
+import { parseApiRequest } from './parseApiRequest';
 
 const AD_PRODUCTS_BY_PREFIX = {
   sp: 'SPONSORED_PRODUCTS',

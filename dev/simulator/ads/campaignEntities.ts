@@ -1,8 +1,5 @@
-import type { Request } from 'express';
-import { prettifyError, type z } from 'zod';
 import type { Campaign } from '../scenario';
 import { getStore } from '../stores';
-import { createAdsApiError } from './authorization';
 
 export const AD_PRODUCTS = ['SPONSORED_PRODUCTS', 'SPONSORED_BRANDS', 'SPONSORED_DISPLAY'] as const;
 
@@ -14,21 +11,6 @@ export const mapAdProducts = (products: number, brands: number, display: number)
   SPONSORED_BRANDS: brands,
   SPONSORED_DISPLAY: display,
 });
-
-/** Checks the media types and the body as Amazon does, with its error shape. */
-export function parseApiRequest<Schema extends z.ZodType>(
-  request: Request,
-  schema: Schema,
-  mediaType = 'application/json',
-): z.output<Schema> {
-  if (request.get('Content-Type') !== mediaType)
-    throw createAdsApiError(415, 'UNSUPPORTED_MEDIA_TYPE', `Content-Type must be ${mediaType}`);
-  if (request.get('Accept') !== mediaType)
-    throw createAdsApiError(406, 'NOT_ACCEPTABLE', `Accept must be ${mediaType}`);
-  const result = schema.safeParse(request.body);
-  if (!result.success) throw createAdsApiError(400, 'BAD_REQUEST', prettifyError(result.error));
-  return result.data;
-}
 
 const getCurrencyCode = (campaign: Campaign) => getStore(campaign.marketplace).currency;
 

@@ -6,11 +6,11 @@ import { authorizeProfileRequest, createAdsApiError, listProfileCampaigns } from
 import {
   AD_PRODUCTS,
   mapAdProducts,
-  parseApiRequest,
   serializeAdGroup,
   serializeCampaign,
   serializeTarget,
 } from './campaignEntities';
+import { parseApiRequest } from './parseApiRequest';
 
 type AdProduct = (typeof AD_PRODUCTS)[number];
 

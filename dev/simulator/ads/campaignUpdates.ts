@@ -7,13 +7,13 @@ import { authorizeProfileRequest, createAdsApiError, listProfileCampaigns } from
 import { findCampaignLimits } from './bidLimits';
 import {
   mapAdProducts,
-  parseApiRequest,
   serializeAdGroup,
   serializeCampaign,
   serializeTarget,
   type AdGroup,
   type Target,
 } from './campaignEntities';
+import { parseApiRequest } from './parseApiRequest';
 
 type ItemError = { errors: { code: string; message: string }[] };
 type ItemResult = ItemError | { campaign: object } | { adGroup: object } | { target: object };

@@ -1,10 +1,12 @@
 import { gzipSync } from 'node:zlib';
-import { Router, type Response } from 'express';
+import { Router } from 'express';
 import { stringify } from 'lossless-json';
+import { sendFileHostError } from '../httpError';
 import { defineScenarioState, type Simulator } from '../simulator';
+import { MINUTE_MS } from '../time';
 
 const PART_ROW_COUNT = 2000;
-const URL_LIFETIME_MS = 2 * 60_000;
+const URL_LIFETIME_MS = 2 * MINUTE_MS;
 
 const getPartsByReportId = defineScenarioState(() => new Map<string, Buffer[]>());
 
@@ -28,19 +30,15 @@ export function listReportParts(simulator: Simulator, reportId: string) {
     }));
 }
 
-function sendStorageError(response: Response, status: number, code: string): void {
-  response.status(status).type('xml').send(`<Error><Code>${code}</Code></Error>`);
-}
-
 export function createAdsReportFiles(simulator: Simulator): Router {
   return Router().get('/ads/:reportId/:partIndex', (request, response) => {
     const { reportId, partIndex } = request.params;
     const part = getPartsByReportId(simulator).get(reportId)?.[Number(partIndex)];
     const isSignatureValid = simulator.getNowMs() <= Number(request.query.expires);
 
-    if (request.get('Authorization')) sendStorageError(response, 400, 'InvalidArgument');
-    else if (!isSignatureValid) sendStorageError(response, 403, 'AccessDenied');
-    else if (!part) sendStorageError(response, 404, 'NoSuchKey');
+    if (request.get('Authorization')) sendFileHostError(response, 400, 'InvalidArgument');
+    else if (!isSignatureValid) sendFileHostError(response, 403, 'AccessDenied');
+    else if (!part) sendFileHostError(response, 404, 'NoSuchKey');
     else response.type('application/octet-stream').send(part);
   });
 }

@@ -3,8 +3,9 @@ import { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
 import { tryConsumeQuota } from '../rateLimits';
 import { defineScenarioState, type Simulator } from '../simulator';
+import { MINUTE_MS } from '../time';
 import { authorizeAdsRequest, createAdsApiError, getProfileDay } from './authorization';
-import { parseApiRequest } from './campaignEntities';
+import { parseApiRequest } from './parseApiRequest';
 import { listReportParts, storeReportFile } from './reportFiles';
 import {
   createRequestSchema,
@@ -13,7 +14,6 @@ import {
 } from './reportRequest';
 import { buildReportRows } from './reportRows';
 
-const MINUTE_MS = 60_000;
 /** About 100 reports a day for each advertiser account. */
 const CREATE_QUOTA = { perSecond: 100 / 86_400, burst: 100 };
 

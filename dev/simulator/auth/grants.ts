@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { defineScenarioState, type Simulator } from '../simulator';
+import { DAY_MS, MINUTE_MS } from '../time';
 
-const CODE_LIFETIME_MS = 5 * 60_000;
-const ADS_GRANT_LIFETIME_MS = 365 * 86_400_000;
+const CODE_LIFETIME_MS = 5 * MINUTE_MS;
+const ADS_GRANT_LIFETIME_MS = 365 * DAY_MS;
 export const ACCESS_TOKEN_SECONDS = 3600;
 
 export type GrantKind = 'seller' | 'ads';

@@ -1,8 +1,9 @@
 import type { Simulator } from '../simulator';
+import { MINUTE_MS } from '../time';
 import { generateOrder, generateScenario } from './generateScenario';
 
 export const DEMO_SELLER_ID = 'DEMO';
-const SALE_INTERVAL_MS = 60_000;
+const SALE_INTERVAL_MS = MINUTE_MS;
 const SALE_PROBABILITY = 0.08;
 
 const DEMO_ACCOUNTS = [

@@ -1,8 +1,7 @@
 import seedrandom from 'seedrandom';
 import type { Account, ScenarioInput } from '../scenario';
 import { getStore } from '../stores';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '../time';
 
 const CATALOG = [
   { title: 'Enamel camp mug, 350 ml', priceUsd: 15 },
@@ -41,7 +40,7 @@ const PRICE_SCALES: Record<string, number> = {
   ZAR: 18,
 };
 
-export type GeneratorOptions = {
+type GeneratorOptions = {
   seed: string;
   nowMs: number;
   dayCount: number;

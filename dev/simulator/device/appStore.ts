@@ -4,7 +4,7 @@ import { defineScenarioState, type Simulator } from '../simulator';
 
 const TRIAL_DAY_COUNT = 7;
 
-/** `declining` refuses the payment, and `dismissing` plays a buyer who closes the payment sheet. */
+/** `declining` refuses the payment, and `dismissing` simulates a closed payment sheet. */
 export const STORE_MODES = ['available', 'declining', 'dismissing', 'unreachable'] as const;
 export type StoreMode = (typeof STORE_MODES)[number];
 

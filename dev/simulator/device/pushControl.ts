@@ -29,7 +29,7 @@ const getState = defineScenarioState(() => ({
   badgeCount: 0,
 }));
 
-/** Plays the push vendor, and the phone's notification settings and app icon. */
+/** Simulates the push vendor, and the phone's notification settings and app icon. */
 export function createPushControl(simulator: Simulator): Router {
   return Router()
     .get('/pushes', (_request, response) => {

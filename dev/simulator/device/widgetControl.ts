@@ -8,7 +8,7 @@ const timelineSchema = z.object({
 
 const getTimeline = defineScenarioState<z.infer<typeof timelineSchema>>(() => ({ entries: [] }));
 
-/** Plays the Home Screen: holds the published timeline and shows the entry that is due. */
+/** Simulates the Home Screen: holds the published timeline and shows the entry that is due. */
 export function createWidgetControl(simulator: Simulator): Router {
   return Router()
     .post('/widgets', (request, response) => {

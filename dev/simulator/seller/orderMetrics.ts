@@ -3,6 +3,7 @@ import { Router, type Request } from 'express';
 import { DateTime, IANAZone } from 'luxon';
 import type { Order } from '../scenario';
 import type { Simulator } from '../simulator';
+import { MINUTE_MS } from '../time';
 import { authorizeSellerRequest, createInvalidInputError, getAccountStore } from './authorization';
 
 const TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(Z|[+-]\d\d:\d\d)$/;
@@ -90,7 +91,7 @@ export function createOrderMetricsApi(simulator: Simulator): Router {
     const store = getAccountStore(account, request.query.marketplaceIds);
     const { startMs, endMs, zone, unit } = parseQuery(request.query, simulator.getNowMs());
 
-    const countedUntilMs = simulator.getNowMs() - simulator.ledger.salesLagMinutes * 60_000;
+    const countedUntilMs = simulator.getNowMs() - simulator.ledger.salesLagMinutes * MINUTE_MS;
     const remainingOrders = simulator.ledger
       .listOrders(account.sellerId, Math.min(countedUntilMs, endMs - 1))
       .filter((order) => order.marketplace === store.countryCode && order.createdAtMs >= startMs)

@@ -5,10 +5,11 @@ import { z } from 'zod';
 import type { Account, Order } from '../scenario';
 import { defineScenarioState, type Simulator } from '../simulator';
 import { getStore } from '../stores';
+import { DAY_MS, MINUTE_MS } from '../time';
 import { authorizeSellerRequest, createInvalidInputError, getAccountStore } from './authorization';
 
-const VISIBILITY_DELAY_MS = 2 * 60_000;
-const PAGE_TOKEN_LIFETIME_MS = 24 * 3_600_000;
+const VISIBILITY_DELAY_MS = 2 * MINUTE_MS;
+const PAGE_TOKEN_LIFETIME_MS = DAY_MS;
 
 const timeSchema = z.iso.datetime({ offset: true }).transform(Date.parse).optional();
 const listSchema = z.string().transform((text) => text.split(','));

@@ -4,11 +4,9 @@ import { DateTime } from 'luxon';
 import type { Ledger } from '../ledger';
 import type { Account, Order } from '../scenario';
 import { getStore, type Store } from '../stores';
+import { DAY_MS, HOUR_MS } from '../time';
 import { ALL_ORDERS_COLUMNS, FBA_RETURNS_COLUMNS, MERCHANT_RETURNS_COLUMNS } from './reportColumns';
 import type { ReportFile } from './reportState';
-
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 export type ReportQuery = {
   ledger: Ledger;

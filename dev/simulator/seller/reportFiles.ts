@@ -1,24 +1,21 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import { Router, type Response } from 'express';
+import { Router } from 'express';
+import { sendFileHostError } from '../httpError';
 import type { Simulator } from '../simulator';
 import { getReportState } from './reportState';
 
 const compress = promisify(gzip);
 
-function sendXmlError(response: Response, status: number, code: string): void {
-  response.status(status).type('xml').send(`<Error><Code>${code}</Code></Error>`);
-}
-
 /** The file host behind presigned URLs. */
 export function createSellerReportFiles(simulator: Simulator): Router {
   return Router().get('/seller/:signature', async (request, response) => {
     if (request.get('authorization') || request.get('x-amz-access-token')) {
-      return sendXmlError(response, 400, 'InvalidArgument');
+      return sendFileHostError(response, 400, 'InvalidArgument');
     }
     const download = getReportState(simulator).downloads.get(request.params.signature);
     if (!download || download.expiresAtMs < simulator.getNowMs()) {
-      return sendXmlError(response, 403, 'AccessDenied');
+      return sendFileHostError(response, 403, 'AccessDenied');
     }
     const { file, isGzipped } = download;
     // Unlike Express's `set`, `setHeader` adds no charset.

@@ -4,6 +4,7 @@ import { DateTime } from 'luxon';
 import { z } from 'zod';
 import type { Account } from '../scenario';
 import type { Simulator } from '../simulator';
+import { MINUTE_MS } from '../time';
 import {
   authorizeSellerRequest,
   createInvalidInputError,
@@ -15,7 +16,6 @@ import { getReportState, type SellerReport } from './reportState';
 
 const BASE_PATH = '/reports/2021-06-30';
 const DOCUMENT_ID_PREFIX = 'amzn1.spdoc.1.4.';
-const MINUTE_MS = 60_000;
 const URL_LIFETIME_MS = 5 * MINUTE_MS;
 
 const timeSchema = z.iso.datetime({ offset: true }).transform(Date.parse).optional();
