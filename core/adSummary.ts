@@ -9,6 +9,7 @@ import type { Channel } from './channels';
 import type { AdRow } from './contracts/ads';
 import { addDays, getDayDifference, getTrailingRange, type DayRange } from './days';
 import { selectRows, sumRange } from './daySeries';
+import { sumBy } from './lists';
 import { calculateNet, sumCompleteFigures, sumKnownFigures, type Figure } from './metrics';
 import type { Currency } from './money';
 import { getAmazonHistoryRange, resolvePeriod, type Period } from './periods';
@@ -42,7 +43,7 @@ export type AdTotal = {
   adOrderCount: Figure;
   clickCount: Figure;
   impressionCount: Figure;
-  /** The days that the figures cover. They are fewer than asked where ads history is shorter. */
+  /** The days that the figures cover. They are fewer than requested where history is shorter. */
   coveredRange: DayRange | null;
   /** At least one covered day's spend is not final. */
   isPartial: boolean;
@@ -117,7 +118,7 @@ function buildTotal(
   { range, daySpends }: { range: DayRange; daySpends: DaySpend[] },
   reportedSum: AdRow | null,
 ): AdTotal {
-  const spendMinor = daySpends.reduce((sum, daySpend) => sum + daySpend.spendMinor, 0);
+  const spendMinor = sumBy(daySpends, (daySpend) => daySpend.spendMinor);
   const { salesMinor, isComplete } = sumSales(sales.series, range);
   const coveredSalesMinor = isComplete ? salesMinor : null;
   const [

@@ -7,7 +7,7 @@ const alertSwitchSchema = z.object({
   isEnabled: z.boolean(),
   mutedChannelKeys: z.array(z.string()),
 });
-export type AlertSwitch = z.infer<typeof alertSwitchSchema>;
+type AlertSwitch = z.infer<typeof alertSwitchSchema>;
 
 /** One phone's choices for all of its accounts. */
 export const alertSettingsSchema = z.object({

@@ -1,5 +1,6 @@
 import type { SellerAccount } from './contracts/session';
 import type { Day } from './days';
+import { groupBy } from './lists';
 import { getMarketplace, type Marketplace } from './marketplaces';
 import type { Currency } from './money';
 import { getLocalDay, type ZoneOffsets } from './zoneOffsets';
@@ -38,9 +39,6 @@ export type CurrencyGroup<Item> = { currency: Currency; items: Item[] };
 export function groupByCurrency<Item extends { channel: Channel }>(
   items: Item[],
 ): CurrencyGroup<Item>[] {
-  const currencies = new Set(items.map(({ channel }) => channel.marketplace.currency));
-  return [...currencies].map((currency) => ({
-    currency,
-    items: items.filter(({ channel }) => channel.marketplace.currency === currency),
-  }));
+  const groups = groupBy(items, ({ channel }) => channel.marketplace.currency);
+  return [...groups].map(([currency, groupItems]) => ({ currency, items: groupItems }));
 }

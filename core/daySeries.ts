@@ -14,7 +14,7 @@ export type DayRow = readonly number[];
 /** Consecutive days from `start`. A null row is a day that was never fetched. */
 export type DaySeries<Row extends DayRow> = { start: Day; rows: (Row | null)[] };
 
-export type RangeTotal<Row extends DayRow> = {
+type RangeTotal<Row extends DayRow> = {
   /** Column sums over the known days. Null when no day of the range is known. */
   sum: Row | null;
   unknownDayCount: number;

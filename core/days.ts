@@ -88,6 +88,17 @@ export function getMonthRange(day: Day, monthOffset = 0): DayRange {
   };
 }
 
+/** The whole calendar months that overlap `range`. */
+export function listMonths({ start, end }: DayRange): DayRange[] {
+  const months = [];
+  let month = getMonthRange(start);
+  while (month.start <= end) {
+    months.push(month);
+    month = getMonthRange(month.start, 1);
+  }
+  return months;
+}
+
 /** The Monday-to-Sunday week that contains `day`. */
 export function getWeekRange(day: Day): DayRange {
   const daysSinceMonday = (new Date(getUtcMidnightMs(day)).getUTCDay() + 6) % 7;

@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS } from './time';
 export const MAX_RATING = 1000;
 export const MIN_NORMAL_RATING = 200;
 export const MIN_AT_RISK_RATING = 100;
-export const HEALTH_REFRESH_INTERVAL_MS = 4 * HOUR_MS;
+const HEALTH_REFRESH_INTERVAL_MS = 4 * HOUR_MS;
 export const MAX_HISTORY_LENGTH = 2000;
 
 /** Consecutive snapshots with the same rating and status. */

@@ -22,7 +22,7 @@ export function getComparisonDay(channel: Channel): Day {
   return addDays(channel.today, -7);
 }
 
-export function countComparisonDayOrders({ channel, series }: ChannelSales): Figure {
+function countComparisonDayOrders({ channel, series }: ChannelSales): Figure {
   return sumSales(series, getTrailingRange(getComparisonDay(channel), 1)).orderCount;
 }
 

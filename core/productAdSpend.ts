@@ -4,18 +4,20 @@ import { DAILY_PRODUCT_DAY_COUNT, type ProductBucket } from './contracts/ads';
 import {
   addDays,
   countDays,
-  getMonthRange,
+  getMonthKey,
   getTrailingRange,
   intersectRanges,
   listDays,
+  listMonths,
   mergeRanges,
   type Day,
   type DayRange,
 } from './days';
 import { sumRange } from './daySeries';
+import { sumBy } from './lists';
 import { getAmazonHistoryRange } from './periods';
 
-export type ProductAdTotal = { asin: string; spendMinor: number; adSalesMinor: number };
+type ProductAdTotal = { asin: string; spendMinor: number; adSalesMinor: number };
 
 export type ChannelProductAds = {
   channel: Channel;
@@ -33,27 +35,22 @@ export type ChannelProductAds = {
 /** The sum of some stored buckets, and the days that each of them covers. */
 export type ProductSums = { totalsByAsin: Map<string, ProductAdTotal>; ranges: DayRange[] };
 
-const getMonthName = (day: Day) => day.slice(0, 7);
-
 function splitByMonth(range: DayRange): DayRange[] {
-  const firstPart = intersectRanges(range, getMonthRange(range.start));
-  return firstPart
-    ? [firstPart, ...splitByMonth({ ...range, start: addDays(firstPart.end, 1) })]
-    : [];
+  return listMonths(range).flatMap((month) => intersectRanges(range, month) ?? []);
 }
 
 /** For each month of `range`, its day buckets if all are stored, or else its month bucket. */
 export function selectBucketNames(storedNames: Set<string>, range: DayRange): string[][] {
   return splitByMonth(range).map((part) => {
     const dayNames = listDays(part).filter((day) => storedNames.has(day));
-    const monthName = getMonthName(part.start);
+    const monthName = getMonthKey(part.start);
     return dayNames.length < countDays(part) && storedNames.has(monthName) ? [monthName] : dayNames;
   });
 }
 
 export function listMissingMonths(storedNames: Set<string>, today: Day): DayRange[] {
   return splitByMonth(getAmazonHistoryRange(today)).filter(
-    ({ start }) => !storedNames.has(getMonthName(start)),
+    ({ start }) => !storedNames.has(getMonthKey(start)),
   );
 }
 
@@ -61,7 +58,7 @@ export function listMissingMonths(storedNames: Set<string>, today: Day): DayRang
 export function listExpiredBucketNames(storedNames: Set<string>, today: Day): string[] {
   const { start } = getTrailingRange(today, DAILY_PRODUCT_DAY_COUNT);
   return [...storedNames].filter(
-    (name) => name !== getMonthName(name) && name < start && storedNames.has(getMonthName(name)),
+    (name) => name !== getMonthKey(name) && name < start && storedNames.has(getMonthKey(name)),
   );
 }
 
@@ -99,10 +96,8 @@ function coversRange(coveredRanges: DayRange[], range: DayRange, today: Day): bo
   const available = { start: addDays(getAmazonHistoryRange(today).start, 1), end: today };
   const required = intersectRanges(range, available);
   if (!required) return true;
-  const coveredDayCount = coveredRanges
-    .flatMap((covered) => intersectRanges(covered, required) ?? [])
-    .reduce((sum, overlap) => sum + countDays(overlap), 0);
-  return coveredDayCount === countDays(required);
+  const overlaps = coveredRanges.flatMap((covered) => intersectRanges(covered, required) ?? []);
+  return sumBy(overlaps, countDays) === countDays(required);
 }
 
 export function summarizeProductAds(
@@ -112,16 +107,16 @@ export function summarizeProductAds(
     series,
   }: { channel: Channel; hasProfile: boolean; series: AdSeries | null },
   sums: ProductSums,
-  askedRange: DayRange,
+  requestedRange: DayRange,
 ): ChannelProductAds {
-  const range = sums.ranges.reduce(mergeRanges, askedRange);
+  const range = sums.ranges.reduce(mergeRanges, requestedRange);
   const isKnown = !hasProfile || sums.ranges.length > 0;
   return {
     channel,
     products: isKnown ? [...sums.totalsByAsin.values()] : null,
     unassigned: calculateUnassigned(series, sums),
     range,
-    isWidened: range.start < askedRange.start || range.end > askedRange.end,
+    isWidened: range.start < requestedRange.start || range.end > requestedRange.end,
     isComplete: !hasProfile || coversRange(sums.ranges, range, channel.today),
   };
 }

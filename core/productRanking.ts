@@ -1,4 +1,5 @@
 import { groupByCurrency, type Channel } from './channels';
+import { sumBy } from './lists';
 import type { Currency } from './money';
 import type { ChannelProductAds } from './productAdSpend';
 
@@ -42,13 +43,13 @@ export function rankProductsBySpend(channelProducts: ChannelProductAds[]): Curre
     );
     const rows = productRows.concat(unassignedRows);
     if (rows.length === 0) return [];
-    const spendMinor = rows.reduce((sum, row) => sum + row.spendMinor, 0);
+    const spendMinor = sumBy(rows, (row) => row.spendMinor);
     return { currency, spendMinor, productRows, unassignedRows };
   });
 }
 
 export function countProductRows(rankings: CurrencyRanking[]): number {
-  return rankings.reduce((count, { productRows }) => count + productRows.length, 0);
+  return sumBy(rankings, ({ productRows }) => productRows.length);
 }
 
 /** The top three products of the first currency in which a product has spend. */

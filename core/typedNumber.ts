@@ -1,8 +1,7 @@
 import Big from 'big.js';
 import { convertToMinor, getFractionDigits, type Currency } from './money';
 
-export type TypedNumberError =
-  'empty' | 'notANumber' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge';
+type TypedNumberError = 'empty' | 'notANumber' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge';
 
 const MAX_INPUT_LENGTH = 32;
 const MAX_INTEGER_DIGITS = 10;

@@ -5,7 +5,7 @@ import { MINUTE_MS } from './time';
  * A zone's UTC offset from `fromMs` until the next entry. The backend resolves these, because
  * time-zone support in Hermes is unreliable.
  */
-export type ZoneOffset = { fromMs: number; offsetMinutes: number };
+type ZoneOffset = { fromMs: number; offsetMinutes: number };
 
 /** In chronological order. The first entry also applies to earlier times. */
 export type ZoneOffsets = [ZoneOffset, ...ZoneOffset[]];

@@ -11,7 +11,7 @@ import { runPollTick } from './services/polling/runPollTick';
 // The open endpoints count requests per instance, so this also bounds their overall rate.
 const MAX_HTTP_INSTANCES = 20;
 
-export type BackendServices = {
+type BackendServices = {
   secrets: HttpsOptions['secrets'];
   createContext: () => Promise<BackendContext>;
 };

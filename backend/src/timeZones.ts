@@ -1,5 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
-import type { Day } from '../../core/days';
+import { getLaterDay, type Day } from '../../core/days';
 import { DAY_MS, MINUTE_MS } from '../../core/time';
 import type { ZoneOffsets } from '../../core/zoneOffsets';
 
@@ -10,6 +10,11 @@ const SCAN_STEP_MS = 14 * DAY_MS;
 
 export function getDayInZone(timeMs: number, timeZone: string): Day {
   return DateTime.fromMillis(timeMs, { zone: timeZone }).toFormat('yyyy-MM-dd');
+}
+
+/** The day in the zone that is furthest ahead. */
+export function getLatestDay(timeZones: string[], timeMs: number): Day {
+  return timeZones.map((timeZone) => getDayInZone(timeMs, timeZone)).reduce(getLaterDay);
 }
 
 /** The first instant of `day`, which is 01:00 where a transition skips midnight. */

@@ -8,7 +8,7 @@ import {
   type DayRange,
 } from '../days';
 
-export const HISTORY_MONTH_COUNT = 13;
+const HISTORY_MONTH_COUNT = 13;
 
 export type Granularity = 'day' | 'week' | 'month';
 

@@ -3,7 +3,7 @@ import { mergeRanges, type DayRange } from '../days';
 import { sumKnownFigures } from '../metrics';
 import type { ChannelSummary, SalesSummary, SalesTotal } from '../salesSummary';
 
-export type SalesGroup = CurrencyGroup<ChannelSummary>;
+type SalesGroup = CurrencyGroup<ChannelSummary>;
 
 /** The channels behind each of the headline's currency lines, in the headline's order. */
 export function listSalesGroups({ currencyLines, activeChannels }: SalesSummary): SalesGroup[] {

@@ -1,5 +1,6 @@
 import type { Channel } from '../channels';
 import { addDays, intersectRanges, listDays, type Day, type DayRange } from '../days';
+import { findMinimum } from '../lists';
 import { isDayRequired, type BlocksBySeries, type ReturnsScope } from './returnsScope';
 import { indexBlocks, isMonthlyBlock, sumBlocks, type UnitBlock } from './unitBlocks';
 import { getReportableRange } from './unitReports';
@@ -86,7 +87,7 @@ export function summarizeReturns(
   return {
     coveredRange,
     firstMissingDay: unknownDays.find((day) => day >= firstReportableDay) ?? null,
-    requestedAtMs: requestTimesMs.length > 0 ? Math.min(...requestTimesMs) : null,
+    requestedAtMs: findMinimum(requestTimesMs),
     lacksFbaReport: allBlocks.some(
       ({ start, isUnconfirmed }) => isUnconfirmed && start >= firstReportableDay,
     ),

@@ -3,6 +3,7 @@ import type { ProductUnits } from '../contracts/returns';
 import {
   addDays,
   countDays,
+  getMonthKey,
   getMonthRange,
   getUtcMidnightMs,
   type Day,
@@ -50,7 +51,6 @@ export function sumBlocks(blocks: UnitBlock[]): ProductUnits[] {
 
 /** Returns a look-up of the block that contains a day. */
 export function indexBlocks(blocks: UnitBlock[]): (day: Day) => UnitBlock | undefined {
-  const getMonthKey = (day: Day) => day.slice(0, 7);
   const blocksByKey = new Map(
     blocks.map((block) => [isMonthlyBlock(block) ? getMonthKey(block.start) : block.start, block]),
   );

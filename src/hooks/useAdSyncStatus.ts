@@ -1,6 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import type { AdTableName } from '../../core/contracts/ads';
 import { getErrorCode, type ErrorCode } from '../../core/errors';
+import { findMinimum } from '../../core/lists';
 import { getCollectedReportsQueryOptions } from '../services/figures/collectedAdReports';
 import { getEstimateSyncOptions, getReportSyncOptions } from '../services/sync/adSyncQueries';
 import { useAdsAccounts } from './useAdsSync';
@@ -15,8 +16,6 @@ export type AdSyncStatus = {
   /** When the oldest of the accounts' latest reports was requested. */
   reportedAtMs: number | null;
 };
-
-const findMinimum = (values: number[]) => (values.length > 0 ? Math.min(...values) : null);
 
 /** Follows the syncs of one table across all accounts, and starts none. */
 export function useAdSyncStatus(tableName: AdTableName): AdSyncStatus {

@@ -1,7 +1,6 @@
-import { useQueries, type QueryFunctionContext, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, type QueryFunctionContext } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-import { listCampaignItems, type StoredCampaigns } from '../../core/campaignItems';
+import { listCampaignItems } from '../../core/campaignItems';
 import type { Channel } from '../../core/channels';
 import { getErrorCode, type ErrorCode } from '../../core/errors';
 import { getCampaignsQueryOptions } from '../services/campaigns/campaignStorage';
@@ -10,6 +9,7 @@ import { useAdsConnectionsStore } from '../stores/adsConnectionsStore';
 import { useChannels } from './useChannels';
 import { useCurrentMinuteMs } from './useCurrentMinuteMs';
 import { useIsOnline } from './useIsOnline';
+import { useResultData } from './useStoredValues';
 
 export type StaleChannel = { channel: Channel; errorCode: ErrorCode; fetchedAtMs: number | null };
 
@@ -48,10 +48,7 @@ export function useCampaigns() {
   const { findErrorCode, isSyncing } = useCampaignSync(channels);
 
   const reads = useQueries({ queries: channels.map(getCampaignsQueryOptions) });
-  const selectData = useShallow((results: UseQueryResult<StoredCampaigns>[]) =>
-    results.map(({ data }) => data),
-  );
-  const storedCampaigns = selectData(reads);
+  const storedCampaigns = useResultData(reads);
   const items = useMemo(() => {
     const channelCampaigns = channels.flatMap((channel, index) => {
       const stored = storedCampaigns[index];

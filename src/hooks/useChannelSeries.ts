@@ -5,7 +5,7 @@ import type { DayRowTable, HistoryScope, StoredSeries } from '../services/figure
 import { useChannels } from './useChannels';
 import { useStoredValues } from './useStoredValues';
 
-export type ChannelSeries<Row extends DayRow> = StoredSeries<Row> & { channel: Channel };
+type ChannelSeries<Row extends DayRow> = StoredSeries<Row> & { channel: Channel };
 
 /** Every channel's stored rows. It reads storage only, and follows each write to `table`. */
 export function useChannelSeries<Row extends DayRow>(table: DayRowTable<Row>, scope: HistoryScope) {

@@ -1,6 +1,5 @@
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import type { Period } from '../../core/periods';
 import { planUnitReports } from '../../core/returns/planUnitReports';
 import {
@@ -9,11 +8,12 @@ import {
   type AccountReturns,
 } from '../../core/returns/returnRates';
 import { resolveReturnsScope, type ReturnsScope } from '../../core/returns/returnsScope';
-import { getReturnsQueryOptions, type StoredReturns } from '../services/figures/returnsTable';
+import { getReturnsQueryOptions } from '../services/figures/returnsTable';
 import { salesTable } from '../services/figures/salesTable';
 import { useAccountsStore } from '../stores/accountsStore';
 import { useChannelSeries } from './useChannelSeries';
 import { useCurrentMinuteMs } from './useCurrentMinuteMs';
+import { useResultData } from './useStoredValues';
 
 export type AccountReturnsView = AccountReturns & {
   scope: ReturnsScope;
@@ -38,10 +38,7 @@ export function useStoredReturns(period: Period) {
 
   const results = useQueries({ queries: scopes.map(getReturnsQueryOptions) });
   const isLoading = areSalesLoading || results.some(({ isPending }) => isPending);
-  const selectData = useShallow((current: UseQueryResult<StoredReturns>[]) =>
-    current.map(({ data }) => data),
-  );
-  const storedReturns = selectData(results);
+  const storedReturns = useResultData(results);
 
   return useMemo(() => {
     const accounts = (isLoading ? [] : scopes).map((scope, index): AccountReturnsView => {

@@ -2,12 +2,17 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import type { getStoredQueryOptions } from '../services/figures/accountStorage';
 
-/** A value is undefined until it is read. The array keeps its identity until a value changes. */
+/** The array keeps its identity until the data of one of `results` changes. */
+export function useResultData<Value>(results: UseQueryResult<Value>[]): (Value | undefined)[] {
+  const selectData = useShallow((current: UseQueryResult<Value>[]) =>
+    current.map(({ data }) => data),
+  );
+  return selectData(results);
+}
+
+/** A value is undefined until it is read. */
 export function useStoredValues<Value>(
   queries: ReturnType<typeof getStoredQueryOptions<Value>>[],
 ): (Value | undefined)[] {
-  const selectValues = useShallow((results: UseQueryResult<Value>[]) =>
-    results.map(({ data }) => data),
-  );
-  return selectValues(useQueries({ queries }) as UseQueryResult<Value>[]);
+  return useResultData(useQueries({ queries }) as UseQueryResult<Value>[]);
 }

@@ -68,3 +68,12 @@ export function removeAccount(sellerId: string): void {
     revokedSellerIds: revokedSellerIds.filter((id) => id !== sellerId),
   }));
 }
+
+/** Lets a store drop its state of a disconnected account. */
+export function onAccountRemoved(listener: (remainingSellerIds: string[]) => void): void {
+  useAccountsStore.subscribe(({ accounts }, previous) => {
+    if (accounts.length < previous.accounts.length) {
+      listener(accounts.map(({ sellerId }) => sellerId));
+    }
+  });
+}

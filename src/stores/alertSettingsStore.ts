@@ -4,7 +4,7 @@ import {
   alertSettingsSchema,
   pruneAlertSettings,
 } from '../../core/alertSettings';
-import { useAccountsStore } from './accountsStore';
+import { onAccountRemoved } from './accountsStore';
 import { createPersistedStore } from './createPersistedStore';
 
 export const useAlertSettingsStore = createPersistedStore(
@@ -25,12 +25,10 @@ export const useAlertSettingsStore = createPersistedStore(
   },
 );
 
-useAccountsStore.subscribe(({ accounts }, previous) => {
-  if (accounts.length >= previous.accounts.length) return;
-  const sellerIds = accounts.map(({ sellerId }) => sellerId);
+onAccountRemoved((remainingSellerIds) => {
   useAlertSettingsStore.setState(({ settings }) =>
-    sellerIds.length === 0
+    remainingSellerIds.length === 0
       ? useAlertSettingsStore.getInitialState()
-      : { settings: pruneAlertSettings(settings, sellerIds) },
+      : { settings: pruneAlertSettings(settings, remainingSellerIds) },
   );
 });

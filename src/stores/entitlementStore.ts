@@ -4,7 +4,7 @@ import {
   type Entitlement,
 } from '../../core/contracts/entitlement';
 import { getNowMs } from '../services/deviceServices';
-import { useAccountsStore } from './accountsStore';
+import { onAccountRemoved } from './accountsStore';
 import { createPersistedStore } from './createPersistedStore';
 
 /** The backend's last answer. `useEntitlementSync` turns `pro` off at `expiresAt`. */
@@ -26,8 +26,6 @@ export function lockOverdueEntitlement(): void {
 }
 
 // The entitlement belongs to the Firebase user, who is deleted with the last account.
-useAccountsStore.subscribe(({ accounts }, previous) => {
-  if (accounts.length === 0 && previous.accounts.length > 0) {
-    useEntitlementStore.setState(FREE_ENTITLEMENT);
-  }
+onAccountRemoved((remainingSellerIds) => {
+  if (remainingSellerIds.length === 0) useEntitlementStore.setState(FREE_ENTITLEMENT);
 });

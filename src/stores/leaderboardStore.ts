@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { standingSchema } from '../../core/contracts/leaderboard';
-import { useAccountsStore } from './accountsStore';
+import { onAccountRemoved } from './accountsStore';
 import { createPersistedStore } from './createPersistedStore';
 
 const leaderboardStateSchema = z.object({
@@ -21,8 +21,6 @@ export const useLeaderboardStore = createPersistedStore<z.infer<typeof leaderboa
 );
 
 // The server deletes the entry together with the user's last account.
-useAccountsStore.subscribe(({ accounts }, previous) => {
-  if (accounts.length === 0 && previous.accounts.length > 0) {
-    useLeaderboardStore.setState(OPTED_OUT_STATE);
-  }
+onAccountRemoved((remainingSellerIds) => {
+  if (remainingSellerIds.length === 0) useLeaderboardStore.setState(OPTED_OUT_STATE);
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findAccount, useAccountsStore } from './accountsStore';
+import { findAccount, onAccountRemoved } from './accountsStore';
 import { createPersistedStore } from './createPersistedStore';
 
 const maskKindSchema = z.enum(['product', 'campaign']);
@@ -42,9 +42,9 @@ export function assignMaskNumber(kind: MaskKind, sellerId: string, id: string): 
   });
 }
 
-useAccountsStore.subscribe(({ accounts }, previous) => {
-  if (accounts.length >= previous.accounts.length) return;
-  if (accounts.length === 0) return usePrivacyStore.setState(usePrivacyStore.getInitialState());
+onAccountRemoved((remainingSellerIds) => {
+  if (remainingSellerIds.length === 0)
+    return usePrivacyStore.setState(usePrivacyStore.getInitialState());
   const entries = Object.entries(usePrivacyStore.getState().maskNumbers);
   usePrivacyStore.setState({
     maskNumbers: Object.fromEntries(entries.filter(([sellerId]) => findAccount(sellerId))),

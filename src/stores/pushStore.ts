@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { PushMessage } from '../../core/contracts/alerts';
 import type { OrderCountSample, PushedSale } from '../../core/pendingSales';
 import type { PushPermission } from '../services/pushService';
-import { useAccountsStore } from './accountsStore';
+import { onAccountRemoved } from './accountsStore';
 
 type PushState = {
   /** Null until the system has been asked in this launch. */
@@ -21,9 +21,8 @@ export const usePushStore = create<PushState>(() => ({
   orderCountSamples: {},
 }));
 
-useAccountsStore.subscribe(({ accounts }, previous) => {
-  if (accounts.length < previous.accounts.length)
-    usePushStore.setState({ notices: [], pushedSales: {}, orderCountSamples: {} });
+onAccountRemoved(() => {
+  usePushStore.setState({ notices: [], pushedSales: {}, orderCountSamples: {} });
 });
 
 export function showNotice(push: PushMessage): void {

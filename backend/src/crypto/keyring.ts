@@ -70,3 +70,10 @@ export function decryptText(keyring: Keyring, encrypted: string, binding: string
     return null;
   }
 }
+
+/** For a ciphertext that only this backend writes, where a mismatch is an internal error. */
+export function decryptStoredText(keyring: Keyring, encrypted: string, binding: string): string {
+  const plaintext = decryptText(keyring, encrypted, binding);
+  if (plaintext === null) throw new OperationError('internal', 'ciphertext failed authentication');
+  return plaintext;
+}

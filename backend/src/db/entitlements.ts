@@ -3,7 +3,7 @@ import { getUserReference } from './users';
 
 const COLLECTION_ID = 'entitlement';
 
-export type EntitlementDocument = {
+type EntitlementDocument = {
   /** A hash of the store's purchase id, shared by the phones that presented the purchase. */
   purchaseKey: string;
   expiresAtMs: number;

@@ -13,7 +13,7 @@ import { addExpiry, type Expiring } from './expiry';
 // No query reads a closed period, so a row that Firestore deletes late is never counted.
 const ROW_RETENTION_DAYS = 7;
 
-export type LeaderboardRow = LeaderboardEntry & { userId: string; updatedAtMs: number };
+type LeaderboardRow = LeaderboardEntry & { userId: string; updatedAtMs: number };
 
 function getCollections(firestore: Firestore) {
   const getCollection = <Fields>(name: string) =>

@@ -5,6 +5,7 @@ import {
   type Precondition,
   type Timestamp,
 } from 'firebase-admin/firestore';
+import { findMinimum } from '../../../core/lists';
 import { HOUR_MS } from '../../../core/time';
 import { getAccountReference, getAccountsCollection, type AccountDocument } from './accounts';
 import { addExpiry } from './expiry';
@@ -92,8 +93,7 @@ export async function releasePollLease(
   { account, updateTime }: PollLease,
   taskDueTimes: TaskDueTimes,
 ): Promise<boolean> {
-  const dueTimesMs = Object.values(taskDueTimes).filter((dueAtMs) => dueAtMs !== null);
-  const pollDueAtMs = dueTimesMs.length > 0 ? Math.min(...dueTimesMs) : null;
+  const pollDueAtMs = findMinimum(Object.values(taskDueTimes));
   const reference = getScheduleReference(firestore, account.sellerId);
   const precondition = { lastUpdateTime: updateTime };
   return (await updateSchedule(reference, { pollDueAtMs, taskDueTimes }, precondition)) !== null;

@@ -7,7 +7,7 @@ export type RateLimit = { name: string; tokensPerSecond: number; burst: number }
 /** `tokenCount` is negative while reserved calls are waiting for their turn. */
 export type RateBucket = { tokenCount: number; updatedAtMs: number };
 
-export type Reservation = {
+type Reservation = {
   callCount: number;
   nowMs: number;
   /** A call that would wait longer gets no token. */

@@ -16,7 +16,7 @@ export type PendingSignIn = {
 };
 
 /** A finished consent that the app has yet to redeem. Its secret is our authorization code. */
-export type AuthorizationCode = { codeChallenge: string; encryptedGrant: string };
+type AuthorizationCode = { codeChallenge: string; encryptedGrant: string };
 
 /** Documents are keyed by the secret's hash, so reading the database reveals no usable secret. */
 function defineSingleUseCollection<Fields>(collectionName: string) {

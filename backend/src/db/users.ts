@@ -1,7 +1,7 @@
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 /** Everything else about a user is in subcollections, and is deleted with it. */
-export type UserDocument = {
+type UserDocument = {
   lastSeenAtMs: number;
   /** The keys that this user's sealed tokens may need. */
   sealKeyIds: string[];

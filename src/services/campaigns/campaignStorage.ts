@@ -14,7 +14,7 @@ import {
   updateAccountValues,
   type StoragePath,
 } from '../figures/accountStorage';
-import { createSplitEntries, readSplitValue } from './splitValues';
+import { readPagedValue, splitIntoPages } from '../figures/pagedValues';
 
 const getPath = ({ sellerId, marketplace }: Channel): StoragePath => [
   sellerId,
@@ -25,12 +25,12 @@ const getListKey = (channel: Channel) => getStorageKey([...getPath(channel), 'li
 const getOutcomesKey = (channel: Channel) => getStorageKey([...getPath(channel), 'outcomes']);
 
 async function readOutcomes(channel: Channel): Promise<CampaignOutcome[]> {
-  return (await readSplitValue(getOutcomesKey(channel), z.array(campaignOutcomeSchema))) ?? [];
+  return (await readPagedValue(getOutcomesKey(channel), z.array(campaignOutcomeSchema))) ?? [];
 }
 
 async function readStoredCampaigns(channel: Channel): Promise<StoredCampaigns> {
   const [list, outcomes] = await Promise.all([
-    readSplitValue(getListKey(channel), campaignListSchema),
+    readPagedValue(getListKey(channel), campaignListSchema),
     readOutcomes(channel),
   ]);
   return { list, outcomes };
@@ -42,7 +42,7 @@ export function getCampaignsQueryOptions(channel: Channel) {
 
 /** A null `list` removes the stored one. */
 export function writeCampaignList(channel: Channel, list: CampaignList | null): Promise<void> {
-  return updateAccountValues(getPath(channel), () => createSplitEntries(getListKey(channel), list));
+  return updateAccountValues(getPath(channel), () => splitIntoPages([[getListKey(channel), list]]));
 }
 
 function applyOutcome(campaign: Campaign, outcome: CampaignOutcome | undefined): Campaign {
@@ -66,10 +66,10 @@ export function writeOutcomes(channel: Channel, newOutcomes: CampaignOutcome[]):
     const campaigns = list?.campaigns.map((campaign) =>
       applyOutcome(campaign, outcomesById.get(campaign.id)),
     );
-    return [
-      ...(await createSplitEntries(getListKey(channel), list && { ...list, campaigns })),
-      ...(await createSplitEntries(getOutcomesKey(channel), [...keptOutcomes, ...newOutcomes])),
-    ];
+    return splitIntoPages([
+      [getListKey(channel), list && { ...list, campaigns }],
+      [getOutcomesKey(channel), [...keptOutcomes, ...newOutcomes]],
+    ]);
   });
 }
 
@@ -78,6 +78,6 @@ export function dismissChannelOutcomes(channel: Channel): Promise<void> {
     const failures = (await readOutcomes(channel))
       .filter(({ result }) => !result.ok)
       .map((outcome) => ({ ...outcome, isDismissed: true }));
-    return createSplitEntries(getOutcomesKey(channel), failures.length > 0 ? failures : null);
+    return splitIntoPages([[getOutcomesKey(channel), failures.length > 0 ? failures : null]]);
   });
 }

@@ -10,6 +10,7 @@ import {
   type CampaignReference,
 } from '../../../core/contracts/campaigns';
 import { OperationError } from '../../../core/errors';
+import { groupBy } from '../../../core/lists';
 import { streamCampaignOperation } from './streamCampaignOperation';
 
 export function getCampaignReference({ campaign }: CampaignItem): CampaignReference {
@@ -44,12 +45,11 @@ export async function fetchBidPlan(
   action: BidAction,
   onCampaignRead: () => void,
 ): Promise<ChangePlan> {
-  const sellerIds = new Set(items.map(({ channel }) => channel.sellerId));
+  const itemsBySellerId = groupBy(items, ({ channel }) => channel.sellerId);
   const accountBids = await Promise.all(
-    [...sellerIds].map((sellerId) => {
-      const accountItems = items.filter(({ channel }) => channel.sellerId === sellerId);
-      return fetchAccountBids(sellerId, accountItems, onCampaignRead);
-    }),
+    [...itemsBySellerId].map(([sellerId, accountItems]) =>
+      fetchAccountBids(sellerId, accountItems, onCampaignRead),
+    ),
   );
   return planBidChange(accountBids.flat(), action);
 }

@@ -10,6 +10,7 @@ import {
   type CampaignResult,
 } from '../../../core/contracts/campaigns';
 import { getErrorCode, type ErrorCode } from '../../../core/errors';
+import { groupBy } from '../../../core/lists';
 import { getChannels } from '../../stores/accountsStore';
 import {
   addHandledCount,
@@ -100,14 +101,13 @@ export async function submitChangePlan(plan: ChangePlan): Promise<void> {
     errorCode: null,
   });
 
-  const sellerIds = new Set(plan.changes.map(({ item }) => item.channel.sellerId));
+  const changesBySellerId = groupBy(plan.changes, ({ item }) => item.channel.sellerId);
   await Promise.all(
-    [...sellerIds].map((sellerId) => {
-      const changes = plan.changes.filter(({ item }) => item.channel.sellerId === sellerId);
-      return submitAccountChanges({ sellerId, action, submittedAtMs, changes }).catch(
-        (error: unknown) => setChangeError(getErrorCode(error)),
-      );
-    }),
+    [...changesBySellerId].map(([sellerId, changes]) =>
+      submitAccountChanges({ sellerId, action, submittedAtMs, changes }).catch((error: unknown) =>
+        setChangeError(getErrorCode(error)),
+      ),
+    ),
   );
   useCampaignChangeStore.setState({ runningChange: null });
 }

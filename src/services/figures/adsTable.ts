@@ -21,7 +21,7 @@ const accountEstimatesSchema = z.record(
   z.string(),
   z.object({ estimatedAtMs: z.int(), estimates: z.record(daySchema, countSchema) }),
 );
-export type AccountEstimates = z.infer<typeof accountEstimatesSchema>;
+type AccountEstimates = z.infer<typeof accountEstimatesSchema>;
 
 const getEstimatesPath = (sellerId: string): StoragePath => [sellerId, 'adEstimates'];
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Channel } from '../../../core/channels';
 import { daySchema } from '../../../core/contracts/primitives';
 import { productSchema, type Product } from '../../../core/contracts/products';
+import { groupBy } from '../../../core/lists';
 import {
   getStorageKey,
   getStoredQueryOptions,
@@ -51,11 +52,10 @@ function writeShard(channel: Channel, shardIndex: number, products: Product[]): 
 }
 
 export async function writeCatalogProducts(channel: Channel, products: Product[]): Promise<void> {
-  const shardIndexes = new Set(products.map(({ asin }) => getShardIndex(asin)));
+  const productsByShard = groupBy(products, ({ asin }) => getShardIndex(asin));
   await Promise.all(
-    [...shardIndexes].map((shardIndex) => {
-      const shardProducts = products.filter(({ asin }) => getShardIndex(asin) === shardIndex);
-      return writeShard(channel, shardIndex, shardProducts);
-    }),
+    [...productsByShard].map(([shardIndex, shardProducts]) =>
+      writeShard(channel, shardIndex, shardProducts),
+    ),
   );
 }

@@ -4,6 +4,7 @@ import { installMemoryStorage } from '../../../test/support/memoryStorage';
 import { readPagedValues, splitIntoPages } from './pagedValues';
 import { writeStoredValues } from './storedValues';
 
+// Quotes and backslashes grow most when escaped, and some page boundaries split the emoji.
 const LARGE_VALUE = '"\\🔔'.repeat(200_000);
 
 const writeValue = async (value) => writeStoredValues(await splitIntoPages([['key', value]]));
@@ -29,4 +30,10 @@ test('a shorter value removes the pages that it no longer needs', async () => {
 
   const removedKeys = entries.filter(([, value]) => value === null).map(([key]) => key);
   expect(removedKeys).toEqual([...storedValues.keys()].slice(1));
+});
+
+test('a null value removes every page', async () => {
+  const entries = await splitIntoPages([['key', null]]);
+
+  expect(entries).toEqual([...storedValues.keys()].map((key) => [key, null]));
 });

@@ -6,8 +6,8 @@ import {
   type StoredEntry,
 } from './storedValues';
 
-// Escaping can double a page's length.
-const PAGE_LENGTH = 0.45 * MAX_VALUE_LENGTH;
+// Escaping can double a page's length, and a character can take three bytes.
+const PAGE_LENGTH = MAX_VALUE_LENGTH / 4;
 
 const pageSchema = z.object({ pageCount: z.int().positive(), json: z.string() });
 
@@ -40,11 +40,22 @@ export async function readPagedValues<Value>(
   );
 }
 
-/** Splits each value into pages that Android can read back, and removes its surplus old pages. */
+export async function readPagedValue<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | null> {
+  const [value = null] = await readPagedValues([key], schema);
+  return value;
+}
+
+/**
+ * Splits each value into pages that Android can read back, and removes its surplus old pages. A
+ * null value removes them all.
+ */
 export async function splitIntoPages(entries: StoredEntry[]): Promise<StoredEntry[]> {
   const firstPages = await readFirstPages(entries.map(([key]) => key));
   return entries.flatMap(([key, value], index) => {
-    const json = JSON.stringify(value);
+    const json = value === null ? '' : JSON.stringify(value);
     const pageCount = Math.ceil(json.length / PAGE_LENGTH);
     const length = Math.max(pageCount, firstPages[index]?.pageCount ?? 0);
     return Array.from({ length }, (_, pageIndex): StoredEntry => {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Channel } from '../../../core/channels';
 import { productBucketSchema, type ProductBucket } from '../../../core/contracts/ads';
 import { getMonthKey, getMonthRange, type DayRange } from '../../../core/days';
+import { groupBy } from '../../../core/lists';
 import {
   addProductColumns,
   listExpiredBucketNames,
@@ -32,12 +33,7 @@ const getPath = ({ sellerId, marketplace }: Channel): StoragePath => [
 ];
 
 async function listKeysByBucket(channel: Channel): Promise<Map<string, string[]>> {
-  const keysByBucket = new Map<string, string[]>();
-  for (const key of await listKeysUnder(getPath(channel))) {
-    const name = key.split(':').at(-2) ?? '';
-    keysByBucket.set(name, [...(keysByBucket.get(name) ?? []), key]);
-  }
-  return keysByBucket;
+  return groupBy(await listKeysUnder(getPath(channel)), (key) => key.split(':').at(-2) ?? '');
 }
 
 export async function listStoredBucketNames(channel: Channel): Promise<Set<string>> {

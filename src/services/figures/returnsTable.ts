@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { daySchema } from '../../../core/contracts/primitives';
 import { productUnitsSchema, type UnitCounts } from '../../../core/contracts/returns';
-import { getMonthRange, type Day, type DayRange } from '../../../core/days';
+import {
+  getMonthKey,
+  getMonthRange,
+  listMonths,
+  type Day,
+  type DayRange,
+} from '../../../core/days';
 import type { BlocksBySeries, ReturnsScope } from '../../../core/returns/returnsScope';
 import {
   getFirstDailyDay,
@@ -9,14 +15,14 @@ import {
   type UnitBlock,
 } from '../../../core/returns/unitBlocks';
 import { getStorageKey, getStoredQueryOptions, updateAccountValues } from './accountStorage';
-import { readPagedValues, splitIntoPages } from './pagedValues';
+import { readPagedValue, readPagedValues, splitIntoPages } from './pagedValues';
 import type { StoredEntry } from './storedValues';
 
 const TABLE_NAME = 'returns';
 /** Each write also compacts this many months that have become too old to keep by day. */
 const AGED_MONTH_COUNT = 3;
 
-export type StoredReturns = { blocksBySeries: BlocksBySeries; titles: UnitCounts['titles'] };
+type StoredReturns = { blocksBySeries: BlocksBySeries; titles: UnitCounts['titles'] };
 
 const monthSchema: z.ZodType<UnitBlock[]> = z.array(
   z.object({
@@ -30,24 +36,11 @@ const monthSchema: z.ZodType<UnitBlock[]> = z.array(
 const titlesSchema = z.array(z.tuple([z.string(), z.string()]));
 
 const getTitlesKey = (sellerId: string) => getStorageKey([sellerId, TABLE_NAME, 'titles']);
-const getMonthKey = (sellerId: string, seriesKey: string, month: DayRange) =>
-  getStorageKey([sellerId, TABLE_NAME, seriesKey, month.start.slice(0, 7)]);
-
-function listMonths({ start, end }: DayRange): DayRange[] {
-  const months = [];
-  for (
-    let month = getMonthRange(start);
-    month.start <= end;
-    month = getMonthRange(month.start, 1)
-  ) {
-    months.push(month);
-  }
-  return months;
-}
+const getBlocksKey = (sellerId: string, seriesKey: string, month: DayRange) =>
+  getStorageKey([sellerId, TABLE_NAME, seriesKey, getMonthKey(month.start)]);
 
 async function readTitles(sellerId: string): Promise<UnitCounts['titles']> {
-  const [titles] = await readPagedValues([getTitlesKey(sellerId)], titlesSchema);
-  return titles ?? [];
+  return (await readPagedValue(getTitlesKey(sellerId), titlesSchema)) ?? [];
 }
 
 /** Reads the blocks of every month that overlaps `range`. A corrupt month has none. */
@@ -58,7 +51,7 @@ export async function readUnitBlocks(
 ): Promise<BlocksBySeries> {
   const months = listMonths(range);
   const keys = seriesKeys.flatMap((key) =>
-    months.map((month) => getMonthKey(sellerId, key, month)),
+    months.map((month) => getBlocksKey(sellerId, key, month)),
   );
   const values = await readPagedValues(keys, monthSchema);
   return new Map(
@@ -82,7 +75,7 @@ async function buildMonthEntries(
     ...new Map([...agedMonths, ...fetchedMonths].map((month) => [month.start, month])).values(),
   ];
   const storedMonths = await readPagedValues(
-    months.map((month) => getMonthKey(sellerId, seriesKey, month)),
+    months.map((month) => getBlocksKey(sellerId, seriesKey, month)),
     monthSchema,
   );
 
@@ -91,7 +84,7 @@ async function buildMonthEntries(
     const fetched = fetchedDays.filter(({ start }) => start >= month.start && start <= month.end);
     const merged = mergeMonthBlocks(stored, fetched, month, today);
     const isUnchanged = fetched.length === 0 && merged.length === stored.length;
-    return isUnchanged ? [] : [[getMonthKey(sellerId, seriesKey, month), merged]];
+    return isUnchanged ? [] : [[getBlocksKey(sellerId, seriesKey, month), merged]];
   });
 }
 
@@ -109,7 +102,7 @@ export function writeReturns(sellerId: string, fetched: StoredReturns, today: Da
 export function getReturnsQueryOptions({ sellerId, series, range }: ReturnsScope) {
   const seriesKeys = series.map(({ key }) => key);
   return getStoredQueryOptions(
-    [sellerId, TABLE_NAME, range.start.slice(0, 7), range.end.slice(0, 7), ...seriesKeys],
+    [sellerId, TABLE_NAME, getMonthKey(range.start), getMonthKey(range.end), ...seriesKeys],
     async (): Promise<StoredReturns> => ({
       blocksBySeries: await readUnitBlocks(sellerId, seriesKeys, range),
       titles: await readTitles(sellerId),

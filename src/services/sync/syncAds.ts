@@ -1,4 +1,3 @@
-import pLimit, { type LimitFunction } from 'p-limit';
 import type { Channel } from '../../../core/channels';
 import type { AdTableName } from '../../../core/contracts/ads';
 import type { ResponseOf } from '../../../core/contracts/operations';
@@ -9,10 +8,11 @@ import { callBackendInBackground } from '../api/backend';
 import { writeEstimates } from '../figures/adsTable';
 import { addCollectedReport, readCollectedReports } from '../figures/collectedAdReports';
 import { AD_IMPORTERS } from './adImporters';
+import { createAccountLock } from './createAccountLock';
 
-export type AdImportStatus = ResponseOf<'requestAdReports'>;
+type AdImportStatus = ResponseOf<'requestAdReports'>;
 
-const limitersBySellerId = new Map<string, LimitFunction>();
+const runExclusively = createAccountLock();
 
 function listProfileChannels(sellerId: string): Channel[] {
   const marketplaceIds = findAdsConnection(sellerId)?.marketplaceIds ?? [];
@@ -90,7 +90,5 @@ async function importReadyReports(
 
 /** Asks for the reports that the phone lacks and stores the finished ones, one sync at a time. */
 export function syncAdReports(sellerId: string, tableName: AdTableName): Promise<AdImportStatus> {
-  const runExclusively = limitersBySellerId.get(sellerId) ?? pLimit(1);
-  limitersBySellerId.set(sellerId, runExclusively);
-  return runExclusively(importReadyReports, sellerId, tableName);
+  return runExclusively(sellerId, () => importReadyReports(sellerId, tableName));
 }

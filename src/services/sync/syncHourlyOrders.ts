@@ -3,7 +3,7 @@ import { getComparisonDay } from '../../../core/orderTrend';
 import { callBackendInBackground } from '../api/backend';
 import { writeHourlyOrders } from '../figures/hourlyOrders';
 
-/** Fetches last week's hourly rows for as many of `channels` as the rate limit can spare. */
+/** Fetches last week's hourly rows for as many of `channels` as the rate limit allows. */
 export async function syncHourlyOrders(sellerId: string, channels: Channel[]): Promise<void> {
   const days = channels.map((channel) => ({
     marketplaceId: channel.marketplace.id,

@@ -1,4 +1,3 @@
-import pLimit, { type LimitFunction } from 'p-limit';
 import type { ReportFailure } from '../../../core/contracts/reportFailure';
 import type { UnitReport, UnitReportRequest, UnitSource } from '../../../core/contracts/returns';
 import { planUnitReports } from '../../../core/returns/planUnitReports';
@@ -8,11 +7,12 @@ import { MINUTE_MS } from '../../../core/time';
 import { callBackend } from '../api/backend';
 import { getNowMs } from '../deviceServices';
 import { readUnitBlocks } from '../figures/returnsTable';
+import { createAccountLock } from './createAccountLock';
 import { storeUnitReport } from './storeUnitReport';
 
 const COLLECTION_TIMEOUT_MS = 3 * MINUTE_MS;
 
-export type ReturnsSyncResult = {
+type ReturnsSyncResult = {
   /** Amazon is still making a report, or its rate limit delays one. */
   isPending: boolean;
   failures: Map<UnitSource, ReportFailure>;
@@ -27,7 +27,7 @@ type SyncRun = {
 };
 
 // Two runs at once would spend the account's few downloads on the same files.
-const limitsBySellerId = new Map<string, LimitFunction>();
+const runExclusively = createAccountLock();
 
 async function planRequests({ scope, collectedTimesMs }: SyncRun): Promise<UnitReportRequest[]> {
   const seriesKeys = scope.series.map(({ key }) => key);
@@ -90,9 +90,7 @@ async function runSync(run: SyncRun): Promise<ReturnsSyncResult> {
 
 /** Requests the reports that `scope` lacks, and stores those that are ready. It waits for none. */
 export function syncReturns(scope: ReturnsScope, signal: AbortSignal): Promise<ReturnsSyncResult> {
-  const runExclusively = limitsBySellerId.get(scope.sellerId) ?? pLimit(1);
-  limitsBySellerId.set(scope.sellerId, runExclusively);
-  return runExclusively(() =>
+  return runExclusively(scope.sellerId, () =>
     runSync({ scope, signal, collectedTimesMs: new Map(), wasFbaReportCancelled: false }),
   );
 }

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import type { AdProduct } from '../../../../core/contracts/campaigns';
+import { splitIntoBatches } from '../../../../core/lists';
 import { callAdsApi, parseAdsResponse, type AdsConnection } from './adsApi';
-import { splitIntoBatches } from './entityQueries';
 
 const MAX_CAMPAIGN_COUNT = 100;
 const MEDIA_TYPE_REFUSAL_STATUSES = [404, 406, 415];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { AdProduct, CampaignState } from '../../../../core/contracts/campaigns';
+import { splitIntoBatches } from '../../../../core/lists';
 import { callAdsApi, parseAdsResponse, type AdsConnection } from './adsApi';
 import { fetchAllPages } from './fetchAllPages';
 
@@ -36,12 +37,6 @@ type EntityQuery = {
 };
 
 const pageTokenSchema = z.object({ nextToken: z.string().nullish() });
-
-export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );
-}
 
 /** Reads every page. Pages can repeat a row while data changes, so the last copy of an id wins. */
 export async function queryEntities<Entity extends { id: string }>(

@@ -2,9 +2,10 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { z } from 'zod';
 import type { AdProduct, CampaignFailure } from '../../../../core/contracts/campaigns';
 import { getErrorCode } from '../../../../core/errors';
+import { splitIntoBatches } from '../../../../core/lists';
 import { logFailure } from '../../logFailure';
 import { callAdsApi, parseAdsResponse, type AdsConnection } from './adsApi';
-import { ENTITY_LIMITS, splitIntoBatches, type EntityType } from './entityQueries';
+import { ENTITY_LIMITS, type EntityType } from './entityQueries';
 
 // CONFLICT is left out: it signals a concurrent edit, which a resend would overwrite.
 const RETRYABLE_ERROR_CODES = ['TOO_MANY_REQUESTS', 'INTERNAL_ERROR'];

@@ -21,7 +21,7 @@ const imageSchema = z.object({
   height: z.number(),
 });
 
-// Only `asin` is guaranteed, and one malformed item must not cost the others their titles.
+// Only `asin` is guaranteed, and one malformed item must not fail the whole response.
 const itemSchema = z.object({
   asin: z.string(),
   summaries: z

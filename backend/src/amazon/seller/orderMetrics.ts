@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { SalesRow } from '../../../../core/contracts/sales';
 import { addDays, listDays, type Day, type DayRange } from '../../../../core/days';
 import { OperationError } from '../../../../core/errors';
+import { groupBy, sumBy } from '../../../../core/lists';
 import type { Marketplace } from '../../../../core/marketplaces';
 import { convertToMinor } from '../../../../core/money';
 import { getDayStart } from '../../timeZones';
@@ -108,14 +109,13 @@ export async function fetchHourlyOrderCounts(
       `getOrderMetrics has ${metrics.length} hourly rows for ${day}`,
     );
   }
-  const localHours = metrics.map(
+  const metricsByHour = groupBy(
+    metrics,
     ({ interval }) =>
       DateTime.fromISO(interval.slice(0, interval.indexOf('--')), { zone: marketplace.timeZone })
         .hour,
   );
   return Array.from({ length: 24 }, (_, hour) =>
-    metrics
-      .filter((_metric, index) => localHours[index] === hour)
-      .reduce((sum, { orderCount }) => sum + orderCount, 0),
+    sumBy(metricsByHour.get(hour) ?? [], ({ orderCount }) => orderCount),
   );
 }

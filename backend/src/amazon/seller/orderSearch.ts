@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sumBy } from '../../../../core/lists';
 import { CURRENCIES, convertToMinor, type Currency } from '../../../../core/money';
 import { MINUTE_MS } from '../../../../core/time';
 import { parseResponse } from '../http';
@@ -8,7 +9,7 @@ import { callSellerApi, type SellerConnection } from './sellerApi';
 export const ORDER_SEARCH_RATE_LIMIT = { name: 'searchOrders', tokensPerSecond: 0.0056, burst: 20 };
 const VISIBILITY_DELAY_MS = 2 * MINUTE_MS;
 
-export type OrderAmount = { amountMinor: number; currency: Currency };
+type OrderAmount = { amountMinor: number; currency: Currency };
 
 export type Order = {
   orderId: string;
@@ -22,12 +23,12 @@ export type Order = {
   amount: OrderAmount | null;
 };
 
-export type OrderQuery = { updatedAfterMs: number; pageToken: string | null };
-export type OrderPage = { orders: Order[]; nextPageToken: string | null; updatedBeforeMs: number };
+type OrderQuery = { updatedAfterMs: number; pageToken: string | null };
+type OrderPage = { orders: Order[]; nextPageToken: string | null; updatedBeforeMs: number };
 
 const timeSchema = z.string().transform(Date.parse).pipe(z.int());
 
-// A price that is missing, zero or unreadable costs a push its amount, and nothing more.
+// A price that is missing, zero or unreadable parses as null, and the order is still pushed.
 const priceSchema = z
   .object({ amount: decimalAmountSchema, currencyCode: z.enum(CURRENCIES) })
   .refine(({ amount }) => Number(amount) > 0 && Number(amount) < 1e10)
@@ -111,7 +112,7 @@ export async function searchOrders(
       createdAtMs: order.createdTime,
       marketplaceId: order.salesChannel.marketplaceId ?? null,
       isSale: isSale(order),
-      unitCount: order.orderItems.reduce((sum, item) => sum + item.quantityOrdered, 0),
+      unitCount: sumBy(order.orderItems, (item) => item.quantityOrdered),
       amount: getOrderAmount(order),
     }));
   return {

@@ -1,7 +1,6 @@
 import * as logger from 'firebase-functions/logger';
-import { OperationError } from '../../../../core/errors';
 import type { BackendContext } from '../../context';
-import { decryptText, encryptText } from '../../crypto/keyring';
+import { decryptStoredText, encryptText } from '../../crypto/keyring';
 import {
   listTokensEncryptedWith,
   replaceStoredToken,
@@ -22,10 +21,7 @@ export async function reencryptToken(
   const binding = token.adsUserId
     ? getAdsTokenBinding(token.sellerId, token.adsUserId)
     : getSellerTokenBinding(token.sellerId);
-  const refreshToken = decryptText(keyring, token.encryptedRefreshToken, binding);
-  if (refreshToken === null) {
-    throw new OperationError('internal', 'encryptedRefreshToken failed authentication');
-  }
+  const refreshToken = decryptStoredText(keyring, token.encryptedRefreshToken, binding);
   await replaceStoredToken(firestore, token, encryptText(keyring, refreshToken, binding));
 }
 

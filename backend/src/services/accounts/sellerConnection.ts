@@ -1,7 +1,6 @@
-import { OperationError } from '../../../../core/errors';
 import { createSellerGrant, type SellerConnection } from '../../amazon/seller/sellerApi';
 import type { BackendContext } from '../../context';
-import { decryptText, encryptText } from '../../crypto/keyring';
+import { decryptStoredText, decryptText, encryptText } from '../../crypto/keyring';
 import { markAccountRevoked, type AccountDocument } from '../../db/accounts';
 
 export const getSellerTokenBinding = (sellerId: string) => `seller-token:${sellerId}`;
@@ -27,10 +26,8 @@ export function openSellerConnection(
   context: BackendContext,
   account: AccountDocument,
 ): SellerConnection {
-  const refreshToken = decryptSellerToken(context, account);
-  if (refreshToken === null) {
-    throw new OperationError('internal', 'encryptedRefreshToken failed authentication');
-  }
+  const binding = getSellerTokenBinding(account.sellerId);
+  const refreshToken = decryptStoredText(context.keyring, account.encryptedRefreshToken, binding);
   const onRevoked = () => markAccountRevoked(context.firestore, account, context.getNowMs());
   return {
     context,

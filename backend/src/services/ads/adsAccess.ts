@@ -2,7 +2,7 @@ import { OperationError, getErrorCode } from '../../../../core/errors';
 import { createAdsGrant, type AdsConnection } from '../../amazon/ads/adsApi';
 import { fetchSellerProfiles, type AdsProfile } from '../../amazon/ads/profiles';
 import type { BackendContext } from '../../context';
-import { decryptText, encryptText } from '../../crypto/keyring';
+import { decryptStoredText, encryptText } from '../../crypto/keyring';
 import type { AccountDocument } from '../../db/accounts';
 import {
   listAdsGrants,
@@ -31,13 +31,8 @@ function openAdsAccess(
   adsGrant: AdsGrantDocument,
 ): AdsAccess {
   const { userId, encryptedRefreshToken, profiles } = adsGrant;
-  const refreshToken = decryptText(
-    context.keyring,
-    encryptedRefreshToken,
-    getAdsTokenBinding(sellerId, userId),
-  );
-  if (refreshToken === null)
-    throw new OperationError('internal', 'ads encryptedRefreshToken failed authentication');
+  const binding = getAdsTokenBinding(sellerId, userId);
+  const refreshToken = decryptStoredText(context.keyring, encryptedRefreshToken, binding);
   const onRevoked = () =>
     updateAdsGrant(context.firestore, sellerId, adsGrant, { revokedAtMs: context.getNowMs() });
   return {

@@ -10,7 +10,7 @@ import { fetchTodaySpend } from './todaySpend';
 
 const MAX_CONCURRENT_PROFILE_COUNT = 4;
 
-/** Returns its failure, so that one profile does not cost the others their estimates. */
+/** Returns its failure, so that the other profiles still get their estimates. */
 async function estimateProfileSpend(
   context: BackendContext,
   access: AdsAccess,

@@ -2,11 +2,11 @@ import type { AdTableName } from '../../../../core/contracts/ads';
 import { intersectRanges, type DayRange } from '../../../../core/days';
 import { DAY_MS } from '../../../../core/time';
 import type { ReportJob } from '../../db/reportQueues';
+import { getLatestDay } from '../../timeZones';
 import type { ReportRequest } from '../reports/enqueueReports';
 import { INCOMPLETE_DETAIL, TOO_LARGE_DETAIL } from './adsQueue';
 import {
   getHistoryRange,
-  getLatestDay,
   getRecentSpec,
   getReportKey,
   getReportPriority,

@@ -1,4 +1,5 @@
 import { getErrorCode } from '../../../../core/errors';
+import { findMinimum } from '../../../../core/lists';
 import type { PollTask } from '../polling/pollTask';
 import { advanceReportQueue } from '../reports/advanceReportQueue';
 import { listAdsAccesses } from './adsAccess';
@@ -17,6 +18,5 @@ export const pollAdsReports: PollTask = async (context, account) => {
       if (getErrorCode(error) !== 'ads_revoked') throw error;
     }
   }
-  const dueTimesMs = [...dueTimesByQueueId.values()].filter((dueAtMs) => dueAtMs !== null);
-  return dueTimesMs.length > 0 ? Math.min(...dueTimesMs) : null;
+  return findMinimum([...dueTimesByQueueId.values()]);
 };

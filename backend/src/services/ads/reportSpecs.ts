@@ -6,7 +6,6 @@ import {
 import {
   addDays,
   getDayDifference,
-  getLaterDay,
   getMonthRange,
   getYear,
   intersectRanges,
@@ -15,7 +14,7 @@ import {
 } from '../../../../core/days';
 import { getAmazonHistoryRange } from '../../../../core/periods';
 import type { ReportLayout } from '../../amazon/ads/reports';
-import { getDayInZone } from '../../timeZones';
+import { getLatestDay } from '../../timeZones';
 
 const EPOCH_DAY = '1970-01-01';
 
@@ -56,10 +55,6 @@ export function getReportLayout({ tableName, unit }: AdsReportSpec): ReportLayou
 export function getReportPriority(spec: AdsReportSpec): number {
   const tier = (isRecentReport(spec) ? 2 : 0) + (spec.tableName === 'campaigns' ? 1 : 0);
   return tier * 1_000_000 + spec.last;
-}
-
-export function getLatestDay(timeZones: string[], timeMs: number): Day {
-  return timeZones.map((timeZone) => getDayInZone(timeMs, timeZone)).reduce(getLaterDay);
 }
 
 /** The dates of a report requested at `timeMs`. Null when Amazon no longer keeps any of them. */

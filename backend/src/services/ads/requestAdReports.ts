@@ -1,5 +1,6 @@
 import type { RequestOf, ResponseOf } from '../../../../core/contracts/operations';
 import { countDays } from '../../../../core/days';
+import { findMinimum, sumBy } from '../../../../core/lists';
 import type { BackendContext } from '../../context';
 import { readReportQueue } from '../../db/reportQueues';
 import type { AccountCaller } from '../accounts/accountAccess';
@@ -31,10 +32,10 @@ function calculateImportPercent(
   const hasRecentDays = marketplaces.every(
     ({ collectedReportIds }) => collectedReportIds.length > 0,
   );
-  const pendingDayCount = pendingReports
+  const pendingRanges = pendingReports
     .filter(({ spec }) => !(hasRecentDays && isRecentReport(spec)))
-    .flatMap(({ spec }) => resolveReportRange(spec, nowMs) ?? [])
-    .reduce((sum, range) => sum + countDays(range), 0);
+    .flatMap(({ spec }) => resolveReportRange(spec, nowMs) ?? []);
+  const pendingDayCount = sumBy(pendingRanges, countDays);
   return Math.max(0, Math.floor(100 * (1 - pendingDayCount / HISTORY_DAY_COUNT)));
 }
 
@@ -86,15 +87,14 @@ export async function requestAdReports(
   );
   const states = results.filter((state) => state !== null);
   const pendingStates = states.filter(({ isPending }) => isPending);
-  const importPercents = states.flatMap(({ importPercent }) => importPercent ?? []);
   const nowMs = context.getNowMs();
   const delaysMs = pendingStates.map(({ nextDueAtMs }) => Math.max(0, nextDueAtMs - nowMs));
 
   return {
     readyReportIds: states.flatMap(({ readyReportIds }) => readyReportIds),
-    importPercent: importPercents.length > 0 ? Math.min(...importPercents) : null,
+    importPercent: findMinimum(states.map(({ importPercent }) => importPercent)),
     isDelayed: pendingStates.some(({ isDelayed }) => isDelayed),
     hasFailedReport: states.some(({ hasFailedReport }) => hasFailedReport),
-    nextCheckInMs: delaysMs.length > 0 ? Math.min(...delaysMs) : null,
+    nextCheckInMs: findMinimum(delaysMs),
   };
 }

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { ResponseOf } from '../../../../core/contracts/operations';
-import { listDays, type DayRange } from '../../../../core/days';
+import { getMonthKey, listDays, type DayRange } from '../../../../core/days';
 import { OperationError } from '../../../../core/errors';
 import { getMarketplace, type MarketplaceId } from '../../../../core/marketplaces';
 import { convertToMinor } from '../../../../core/money';
@@ -28,7 +28,7 @@ function createBuckets(
 ): Map<string, Bucket> {
   const buckets = new Map<string, Bucket>();
   for (const day of listDays(range)) {
-    const name = isMonthly ? day.slice(0, 7) : day;
+    const name = isMonthly ? getMonthKey(day) : day;
     buckets.set(name, {
       name,
       range: { start: buckets.get(name)?.range.start ?? day, end: day },

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../../core/lists';
 import { MINUTE_MS, SECOND_MS } from '../../../../core/time';
 import type { BackendContext } from '../../context';
 import { requestPoll } from '../../db/pollSchedule';
@@ -36,10 +37,9 @@ async function sendAndDelete(
   pushes: PendingPush[],
 ): Promise<boolean> {
   if (!pushSender) return pushes.length === 0;
-  const userIds = [...new Set(pushes.map(({ userId }) => userId))];
+  const pushesByUserId = groupBy(pushes, ({ userId }) => userId);
   const results = await Promise.all(
-    userIds.map(async (userId) => {
-      const userPushes = pushes.filter((push) => push.userId === userId);
+    [...pushesByUserId.values()].map(async (userPushes) => {
       const settledPushes = await sendInOrder(pushSender, userPushes);
       await deletePendingPushes(firestore, settledPushes);
       return settledPushes.length === userPushes.length;

@@ -1,6 +1,7 @@
 import type { ChunkOf, RequestOf } from '../../../../core/contracts/operations';
+import { splitIntoBatches } from '../../../../core/lists';
 import { fetchBids } from '../../amazon/ads/bids';
-import { ENTITY_LIMITS, splitIntoBatches } from '../../amazon/ads/entityQueries';
+import { ENTITY_LIMITS } from '../../amazon/ads/entityQueries';
 import type { BackendContext } from '../../context';
 import type { AccountCaller } from '../accounts/accountAccess';
 import { groupCampaigns, requireCampaignAccess, type CampaignGroup } from './campaignAccess';

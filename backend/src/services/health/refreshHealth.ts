@@ -30,9 +30,9 @@ export const HEALTH_QUEUE: SellerQueue<null> = {
   isRetryable: () => true,
 };
 
-export type HealthRefresh = ResponseOf<'refreshHealth'> & { nextDueAtMs: number };
+type HealthRefresh = ResponseOf<'refreshHealth'> & { nextDueAtMs: number };
 
-/** A report that finished while nobody asked is collected before another is requested. */
+/** A report that finished between two calls is collected before another is requested. */
 function needsRequest(job: ReportJob<null> | undefined, takenAtMs: number, nowMs: number): boolean {
   if (!job || job.status === 'failed') return true;
   if (isJobPending(job)) return false;

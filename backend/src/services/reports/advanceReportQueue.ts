@@ -1,4 +1,5 @@
 import { OperationError, getErrorCode } from '../../../../core/errors';
+import { findMinimum } from '../../../../core/lists';
 import { SECOND_MS } from '../../../../core/time';
 import type { BackendContext } from '../../context';
 import {
@@ -16,8 +17,6 @@ import {
   type ReportStatus,
 } from './jobTransitions';
 
-export type { ReportStatus };
-
 /** Outlasts one Amazon call with its retries. */
 const JOB_LEASE_MS = 90 * SECOND_MS;
 /** No further Amazon call starts after this much real time, so that no caller waits long. */
@@ -28,7 +27,7 @@ export type ReportDriver<Spec> = {
   maxRunningCount: number;
   /** A report still running after this long is abandoned and requested again. */
   deadlineMs: number;
-  /** Returns the report id, or null when our own rate budget has no call to spare yet. */
+  /** Returns the report id, or null when our own rate limit has no token yet. */
   createReport: (spec: Spec, requestedAtMs: number) => Promise<string | null>;
   checkReport: (reportId: string, spec: Spec) => Promise<ReportStatus>;
   /** Frees the slot that an abandoned report holds at Amazon. */
@@ -75,7 +74,7 @@ function describeProgress<Spec>(
   );
   return {
     jobs: queue.jobs,
-    nextDueAtMs: dueTimesMs.length > 0 ? Math.min(...dueTimesMs) : null,
+    nextDueAtMs: findMinimum(dueTimesMs),
     consecutiveFailureCount: queue.consecutiveFailureCount,
   };
 }

@@ -7,9 +7,10 @@ import type { BackendContext } from '../../context';
 import type { AccountDocument } from '../../db/accounts';
 import type { ReportJob } from '../../db/reportQueues';
 import { logFailure } from '../../logFailure';
+import { acquireCallToken } from '../accounts/acquireCallToken';
 import { openSellerConnection } from '../accounts/sellerConnection';
 import { rejectReport } from './rejectReport';
-import { acquireCallToken, getSellerQueueId, type SellerQueue } from './sellerReportDriver';
+import { getSellerQueueId, type SellerQueue } from './sellerReportDriver';
 
 export type Collection<Content> =
   | { status: 'pending' }
@@ -57,9 +58,10 @@ export async function collectSellerReport<Spec, Content>(
     return { status: 'pending' };
 
   const { sellerId } = account;
+  const { reserveCount } = queue;
   const { reportId, detail: documentId, requestedAtMs } = job;
   if (documentId === null) return { status: 'cancelled', requestedAtMs };
-  if (!(await acquireCallToken(context, sellerId, GET_DOCUMENT_LIMIT, queue.reserveCount))) {
+  if (!(await acquireCallToken(context, sellerId, GET_DOCUMENT_LIMIT, { reserveCount }))) {
     return { status: 'pending' };
   }
 

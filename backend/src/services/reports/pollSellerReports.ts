@@ -1,3 +1,4 @@
+import { findMinimum } from '../../../../core/lists';
 import { HEALTH_QUEUE } from '../health/refreshHealth';
 import type { PollTask } from '../polling/pollTask';
 import { RETURNS_QUEUE } from '../returns/returnsQueue';
@@ -7,6 +8,5 @@ import { advanceSellerQueue } from './sellerReportDriver';
 export const pollSellerReports: PollTask = async (context, account) => {
   const health = await advanceSellerQueue(context, account, HEALTH_QUEUE);
   const returns = await advanceSellerQueue(context, account, RETURNS_QUEUE);
-  const dueTimesMs = [health, returns].flatMap(({ nextDueAtMs }) => nextDueAtMs ?? []);
-  return dueTimesMs.length > 0 ? Math.min(...dueTimesMs) : null;
+  return findMinimum([health.nextDueAtMs, returns.nextDueAtMs]);
 };

@@ -2,7 +2,7 @@ import type { BackendContext } from '../../context';
 import { updateReportQueue } from '../../db/reportQueues';
 import { failAttempt, type ReportStatus } from './jobTransitions';
 
-/** Costs a ready job one attempt, because its file is gone or cannot be read. */
+/** Counts a failed attempt for a ready job, because its file is gone or cannot be read. */
 export async function rejectReport(
   { firestore, getNowMs }: BackendContext,
   queueId: string,

@@ -1,5 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
-import { HOUR_MS, SECOND_MS } from '../../../../core/time';
+import { HOUR_MS } from '../../../../core/time';
 import {
   CREATE_REPORT_LIMIT,
   GET_REPORT_LIMIT,
@@ -9,12 +8,12 @@ import {
 } from '../../amazon/seller/reports/reportsApi';
 import type { BackendContext } from '../../context';
 import type { AccountDocument } from '../../db/accounts';
-import { reserveAccountCalls, type RateLimit } from '../../db/rateBuckets';
+import { acquireCallToken } from '../accounts/acquireCallToken';
 import { openSellerConnection } from '../accounts/sellerConnection';
-import { advanceReportQueue, type QueueProgress, type ReportStatus } from './advanceReportQueue';
+import { advanceReportQueue, type QueueProgress } from './advanceReportQueue';
+import type { ReportStatus } from './jobTransitions';
 
 const REPORT_DEADLINE_MS = 4 * HOUR_MS;
-const MAX_TOKEN_DELAY_MS = 2 * SECOND_MS;
 const OUTAGE_FAILURE_COUNT = 3;
 
 /**
@@ -39,24 +38,6 @@ export function isAmazonUnavailable({ consecutiveFailureCount }: QueueProgress<u
   return consecutiveFailureCount >= OUTAGE_FAILURE_COUNT;
 }
 
-/** Waits briefly for a token of `limit`. Returns false if there is none to spare. */
-export async function acquireCallToken(
-  context: BackendContext,
-  sellerId: string,
-  limit: RateLimit,
-  reserveCount = 0,
-): Promise<boolean> {
-  const [delayMs] = await reserveAccountCalls(context.firestore, sellerId, limit, {
-    callCount: 1,
-    nowMs: context.getNowMs(),
-    maxDelayMs: MAX_TOKEN_DELAY_MS,
-    reserveCount,
-  });
-  if (delayMs === undefined) return false;
-  await delay(delayMs);
-  return true;
-}
-
 /** A ready job's `detail` is its document id, or null if Amazon cancelled the report. */
 export function advanceSellerQueue<Spec>(
   context: BackendContext,
@@ -64,9 +45,10 @@ export function advanceSellerQueue<Spec>(
   queue: SellerQueue<Spec>,
 ): Promise<QueueProgress<Spec>> {
   const { sellerId } = account;
+  const { reserveCount } = queue;
 
   async function requestReport(spec: Spec, requestedAtMs: number): Promise<string | null> {
-    if (!(await acquireCallToken(context, sellerId, CREATE_REPORT_LIMIT, queue.reserveCount))) {
+    if (!(await acquireCallToken(context, sellerId, CREATE_REPORT_LIMIT, { reserveCount }))) {
       return null;
     }
     const specification = queue.specifyReport(spec, account, requestedAtMs);
@@ -90,7 +72,7 @@ export function advanceSellerQueue<Spec>(
 
   return advanceReportQueue(context, getSellerQueueId(queue, sellerId), {
     // One poll can then check every running report without waiting for a token.
-    maxRunningCount: GET_REPORT_LIMIT.burst - queue.reserveCount,
+    maxRunningCount: GET_REPORT_LIMIT.burst - reserveCount,
     deadlineMs: REPORT_DEADLINE_MS,
     createReport: requestReport,
     checkReport,

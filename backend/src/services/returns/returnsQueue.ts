@@ -10,7 +10,7 @@ import {
   MERCHANT_RETURNS_REPORT_TYPE,
 } from '../../amazon/seller/reports/returnsReports';
 import type { AccountDocument } from '../../db/accounts';
-import { getDayInZone, getDayStart } from '../../timeZones';
+import { getDayStart, getLatestDay } from '../../timeZones';
 import type { SellerQueue } from '../reports/sellerReportDriver';
 
 const REPORT_TYPES = {
@@ -19,14 +19,12 @@ const REPORT_TYPES = {
   merchantReturns: MERCHANT_RETURNS_REPORT_TYPE,
 };
 
-function getLatestDay(marketplaceIds: MarketplaceId[], timeMs: number): Day {
-  return marketplaceIds
-    .map((id) => getDayInZone(timeMs, getMarketplace(id).timeZone))
-    .reduce(getLaterDay);
+function listTimeZones(marketplaceIds: MarketplaceId[]): string[] {
+  return marketplaceIds.map((id) => getMarketplace(id).timeZone);
 }
 
-function listDayStartsMs(marketplaceIds: MarketplaceId[], day: Day): number[] {
-  return marketplaceIds.map((id) => getDayStart(day, getMarketplace(id).timeZone).toMillis());
+function listDayStartsMs(timeZones: string[], day: Day): number[] {
+  return timeZones.map((timeZone) => getDayStart(day, timeZone).toMillis());
 }
 
 function listReportMarketplaceIds(report: UnitReport, account: AccountDocument): MarketplaceId[] {
@@ -39,8 +37,8 @@ export function getCoveredRange(
   account: AccountDocument,
   requestedAtMs: number,
 ) {
-  const today = getLatestDay(listReportMarketplaceIds(report, account), requestedAtMs);
-  const reportable = getReportableRange(today);
+  const timeZones = listTimeZones(listReportMarketplaceIds(report, account));
+  const reportable = getReportableRange(getLatestDay(timeZones, requestedAtMs));
   return report.source === 'fbaReturns' ? reportable : intersectRanges(report.range, reportable);
 }
 
@@ -51,10 +49,11 @@ function specifyUnitReport(
   nowMs: number,
 ): ReportSpecification {
   const marketplaceIds = listReportMarketplaceIds(report, account);
-  const history = getAmazonHistoryRange(getLatestDay(marketplaceIds, nowMs));
+  const timeZones = listTimeZones(marketplaceIds);
+  const history = getAmazonHistoryRange(getLatestDay(timeZones, nowMs));
   const { start, end } = report.source === 'fbaReturns' ? history : report.range;
-  const startMs = Math.min(...listDayStartsMs(marketplaceIds, getLaterDay(start, history.start)));
-  const endMs = Math.max(...listDayStartsMs(marketplaceIds, addDays(end, 1)));
+  const startMs = Math.min(...listDayStartsMs(timeZones, getLaterDay(start, history.start)));
+  const endMs = Math.max(...listDayStartsMs(timeZones, addDays(end, 1)));
   return {
     reportType: REPORT_TYPES[report.source],
     marketplaceIds,

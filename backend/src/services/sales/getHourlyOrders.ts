@@ -6,10 +6,10 @@ import { reserveAccountCalls } from '../../db/rateBuckets';
 import { assertAccountMarketplaces, type AccountCaller } from '../accounts/accountAccess';
 import { openSellerConnection } from '../accounts/sellerConnection';
 
-// Below the burst of 15, or an account with 15 marketplaces would never have a call to spare.
+// Below the burst of 15, or an account with 15 marketplaces would never get a token.
 const MAX_RESERVE_COUNT = 12;
 
-/** Answers only as many of `days` as the rate limit can spare beyond one refresh of the headline. */
+/** Answers only as many of `days` as the rate limit allows beyond one refresh of the headline. */
 export async function getHourlyOrders(
   context: BackendContext,
   { account }: AccountCaller,

@@ -13,7 +13,7 @@ const PARSER_OPTIONS: Options = {
 };
 
 /** Column names as Amazon's English reports spell them. No other column is ever read. */
-export type Columns<Name extends string> = { required: readonly Name[]; optional: readonly Name[] };
+type Columns<Name extends string> = { required: readonly Name[]; optional: readonly Name[] };
 
 export class FlatRow<Name extends string> {
   private readonly fields: string[];
