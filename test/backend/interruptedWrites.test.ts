@@ -17,7 +17,7 @@ test('a call that outlives its account stores no rate bucket', async ({ stack })
   expect(await readAllDocuments(stack.firestore)).toEqual({});
 });
 
-test('a sale is pushed when its transaction commits and then reports a timeout', async ({
+test('a sale is pushed when Firestore retries a transaction that had committed', async ({
   stack,
   phone,
 }) => {
@@ -29,10 +29,10 @@ test('a sale is pushed when its transaction commits and then reports a timeout',
   const runTransaction = stack.firestore.runTransaction.bind(stack.firestore);
   vi.spyOn(stack.firestore, 'runTransaction').mockImplementationOnce(async (update) => {
     await runTransaction(update);
-    throw new Error('DEADLINE_EXCEEDED');
+    return runTransaction(update);
   });
 
-  await stack.control.advanceClock(4);
+  await stack.control.advanceClock(6);
 
   expect(await listPushes(stack)).toMatchObject([{ kind: 'sale' }]);
 });

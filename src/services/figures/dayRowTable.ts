@@ -77,7 +77,7 @@ export function defineDayRowTable<Row extends DayRow>(
 
     const yearSeries: DaySeries<Row>[] = [...validValues];
     // A corrupt first year counts as unknown days while Amazon can still serve it. After that, the
-    // history starts later, or "All time" would stay incomplete for good.
+    // history starts later, or "All time" would be permanently incomplete.
     const oldestAmazonYear = getYear(getAmazonHistoryRange(channel.today).start);
     const firstYear = years.find((year, index) => values[index] || year >= oldestAmazonYear);
     if (scope === 'all' && firstYear && !values[years.indexOf(firstYear)])

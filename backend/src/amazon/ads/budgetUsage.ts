@@ -4,7 +4,7 @@ import type { AdProduct } from '../../../../core/contracts/campaigns';
 import { splitIntoBatches } from '../../../../core/lists';
 import { callAdsApi, parseAdsResponse, type AdsConnection } from './adsApi';
 
-const MAX_CAMPAIGN_COUNT = 100;
+const USAGE_BATCH_SIZE = 100;
 const MEDIA_TYPE_REFUSAL_STATUSES = [404, 406, 415];
 const PATH_PREFIXES: Record<AdProduct, string> = {
   SPONSORED_PRODUCTS: 'sp',
@@ -58,7 +58,7 @@ export async function fetchBudgetReadings(
   request: UsageRequest,
 ): Promise<BudgetReading[]> {
   const readings: BudgetReading[] = [];
-  for (const campaignIds of splitIntoBatches(request.campaignIds, MAX_CAMPAIGN_COUNT)) {
+  for (const campaignIds of splitIntoBatches(request.campaignIds, USAGE_BATCH_SIZE)) {
     readings.push(...(await fetchUsageBatch(connection, { ...request, campaignIds })));
   }
   return readings;

@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { OperationError } from '../../../../core/errors';
 import { sumBy } from '../../../../core/lists';
 import { CURRENCIES, convertToMinor, type Currency } from '../../../../core/money';
 import { MINUTE_MS } from '../../../../core/time';
+import { logFailure } from '../../logFailure';
 import { parseResponse } from '../http';
 import { decimalAmountSchema } from './orderMetrics';
 import { callSellerApi, type SellerConnection } from './sellerApi';
@@ -105,6 +107,11 @@ export async function searchOrders(
     retryCount: 0,
   });
   const page = parseResponse(response, pageSchema);
+  if (page.orders.includes(null)) {
+    const error = new OperationError('unexpected_response', 'a malformed order was skipped');
+    logFailure(response.operationName, error);
+  }
+
   const orders = page.orders
     .filter((order) => order !== null)
     .map((order) => ({

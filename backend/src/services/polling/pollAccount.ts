@@ -38,27 +38,25 @@ async function runDueTasks(
 ): Promise<TaskDueTimes> {
   const nowMs = context.getNowMs();
   const tasks = account.revokedAtMs === null ? ACTIVE_ACCOUNT_TASKS : REVOKED_ACCOUNT_TASKS;
-  const nextTickMs = tickMs + MINUTE_MS;
-  let hasFailedTask = false;
+  // A commit can succeed and still report a failure, which leaves its pushes in the outbox with no
+  // task to send them. So every poll checks the outbox.
+  const dueTimes: TaskDueTimes = { ...taskDueTimes, pollOutbox: tickMs };
 
   async function runTaskIfDue(name: string, runTask: PollTask): Promise<number | null> {
-    const { [name]: dueAtMs = tickMs } = taskDueTimes;
+    const { [name]: dueAtMs = tickMs } = dueTimes;
     if (dueAtMs === null || dueAtMs > nowMs) return dueAtMs;
     try {
       return await runTask(context, account, tickMs);
     } catch (error) {
       logFailure(name, error);
-      hasFailedTask = true;
-      return nextTickMs;
+      return tickMs + MINUTE_MS;
     }
   }
 
   const entries = Object.entries(tasks).map(
     async ([name, runTask]) => [name, await runTaskIfDue(name, runTask)] as const,
   );
-  const dueTimes = Object.fromEntries(await Promise.all(entries));
-  // A task can fail after it has added pushes to the outbox, and its retry will not raise them again.
-  return hasFailedTask ? { ...dueTimes, pollOutbox: nextTickMs } : dueTimes;
+  return Object.fromEntries(await Promise.all(entries));
 }
 
 /** Runs the account's due tasks and schedules its next poll. Safe to repeat and to overlap. */
