@@ -20,6 +20,15 @@ import TodayLine from './dashboard/TodayLine';
 import UnsavedSettingsBanner from './dashboard/UnsavedSettingsBanner';
 import PeriodPicker from './period/PeriodPicker';
 
+// Constant elements, which React does not render again each time a marketplace answers.
+const PERIOD_AND_RECONNECT_CONTROLS = (
+  <>
+    <PeriodPicker />
+    <ReconnectBanners />
+  </>
+);
+const SALE_ALERT_OFFER = <SaleAlertOffer />;
+
 export default function DashboardScreen() {
   const isFirstFramePainted = useIsFirstFramePainted();
   const period = usePeriod();
@@ -34,8 +43,7 @@ export default function DashboardScreen() {
   return (
     <ScrollPage pullToRefresh={pullToRefresh}>
       {period.name !== 'today' && <TodayLine channelSales={channelSeries} />}
-      <PeriodPicker />
-      <ReconnectBanners />
+      {PERIOD_AND_RECONNECT_CONTROLS}
       <StaleBanner channelSales={channelSeries} />
       <UnsavedSettingsBanner />
       <SalesImportProgress channelSales={channelSeries} />
@@ -43,7 +51,7 @@ export default function DashboardScreen() {
       {isFirstFramePainted && (
         <>
           <AdTotalsCard summary={summary} channelAds={channelAds} />
-          <SaleAlertOffer />
+          {SALE_ALERT_OFFER}
           <MarketplaceList summary={summary} channelAds={channelAds} />
         </>
       )}

@@ -45,17 +45,25 @@ async function reloadStoredQueries(path: StoragePath): Promise<void> {
  * Writes the entries that `buildEntries` returns; a null value removes its key. Does nothing once
  * the account is disconnected, so a sync that is still in flight cannot restore wiped figures.
  */
-export async function updateAccountValues(
-  path: StoragePath,
+export async function updateAccountPaths(
+  sellerId: string,
+  paths: StoragePath[],
   buildEntries: () => Promise<StoredEntry[]>,
 ): Promise<void> {
   await runExclusively(async () => {
-    if (!findAccount(path[0])) return;
+    if (!findAccount(sellerId)) return;
     const entries = await buildEntries();
     await writeStoredValues(entries.filter(([, value]) => value !== null));
     await removeStoredValues(entries.filter(([, value]) => value === null).map(([key]) => key));
   });
-  await reloadStoredQueries(path);
+  await Promise.all(paths.map(reloadStoredQueries));
+}
+
+export function updateAccountValues(
+  path: StoragePath,
+  buildEntries: () => Promise<StoredEntry[]>,
+): Promise<void> {
+  return updateAccountPaths(path[0], [path], buildEntries);
 }
 
 /** Call this after the account has left the accounts store. */

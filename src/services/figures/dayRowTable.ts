@@ -14,7 +14,7 @@ import {
   getStorageKey,
   getStoredQueryOptions,
   listKeysUnder,
-  updateAccountValues,
+  updateAccountPaths,
   type StoragePath,
 } from './accountStorage';
 import { readStoredValues, type StoredEntry } from './storedValues';
@@ -25,6 +25,12 @@ export type HistoryScope = 'recent' | 'all';
 export type StoredSeries<Row extends DayRow> = {
   series: DaySeries<Row> | null;
   fetchedAtMs: number | null;
+};
+
+export type SeriesUpdate<Row extends DayRow> = {
+  channel: Channel;
+  series: DaySeries<Row>;
+  fetchedAtMs: number;
 };
 
 export type DayRowTable<Row extends DayRow> = ReturnType<typeof defineDayRowTable<Row>>;
@@ -89,36 +95,51 @@ export function defineDayRowTable<Row extends DayRow>(
   }
 
   /** Replaces whole days. A series fetched before the stored one only fills unknown days. */
+  async function buildEntries({
+    channel,
+    series,
+    fetchedAtMs,
+  }: SeriesUpdate<Row>): Promise<StoredEntry[]> {
+    const years = listYears(getSeriesRange(series));
+    const storedYears = await readYears(channel, years);
+    return years.flatMap((year, index): StoredEntry[] => {
+      const fetched = sliceSeries(series, getYearRange(year));
+      if (!fetched) return [];
+      const stored = storedYears[index] ?? { ...fetched, fetchedAtMs };
+      const merged =
+        fetchedAtMs < stored.fetchedAtMs
+          ? mergeSeries(fetched, stored)
+          : mergeSeries(stored, fetched);
+      const value = { ...merged, fetchedAtMs: Math.max(fetchedAtMs, stored.fetchedAtMs) };
+      return [[getYearKey(channel, year), value]];
+    });
+  }
+
+  /** Stores the series of distinct channels of one account in a single write. */
+  function writeUpdates(sellerId: string, updates: SeriesUpdate<Row>[]): Promise<void> {
+    return updateAccountPaths(
+      sellerId,
+      updates.map(({ channel }) => getPath(channel)),
+      async () => (await Promise.all(updates.map(buildEntries))).flat(),
+    );
+  }
+
   function writeSeries(
     channel: Channel,
     series: DaySeries<Row>,
     fetchedAtMs: number,
   ): Promise<void> {
-    return updateAccountValues(getPath(channel), async () => {
-      const years = listYears(getSeriesRange(series));
-      const storedYears = await readYears(channel, years);
-      return years.flatMap((year, index): StoredEntry[] => {
-        const fetched = sliceSeries(series, getYearRange(year));
-        if (!fetched) return [];
-        const stored = storedYears[index] ?? { ...fetched, fetchedAtMs };
-        const merged =
-          fetchedAtMs < stored.fetchedAtMs
-            ? mergeSeries(fetched, stored)
-            : mergeSeries(stored, fetched);
-        return [
-          [
-            getYearKey(channel, year),
-            { ...merged, fetchedAtMs: Math.max(fetchedAtMs, stored.fetchedAtMs) },
-          ],
-        ];
-      });
-    });
+    return writeUpdates(channel.sellerId, [{ channel, series, fetchedAtMs }]);
   }
 
   function getQueryOptions(channel: Channel, scope: HistoryScope) {
     const path: StoragePath = [...getPath(channel), scope, String(getYear(channel.today))];
-    return getStoredQueryOptions(path, () => readSeries(channel, scope));
+    // An unchanged series keeps its identity, so that a refresh does not render its cards again.
+    return {
+      ...getStoredQueryOptions(path, () => readSeries(channel, scope)),
+      structuralSharing: true,
+    };
   }
 
-  return { readSeries, writeSeries, getQueryOptions };
+  return { readSeries, writeSeries, writeUpdates, getQueryOptions };
 }

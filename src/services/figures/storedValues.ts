@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import type { z } from 'zod';
 import { OperationError } from '../../../core/errors';
 import { getDeviceServices } from '../deviceServices';
@@ -9,6 +10,22 @@ export const KEY_PREFIX = 'soldbell:v1';
 export const MAX_VALUE_LENGTH = 500_000;
 
 export type StoredEntry = [key: string, value: unknown];
+
+// Reads that start together, such as one per marketplace, share one trip to native storage.
+const BATCH_OPTIONS = {
+  cache: false,
+  batchScheduleFn: (dispatch: () => void) => void Promise.resolve().then(dispatch),
+};
+
+const jsonLoader = new DataLoader(async (keys: readonly string[]) => {
+  const jsonByKey = new Map(await getDeviceServices().rowStorage.multiGet(keys));
+  return keys.map((key) => jsonByKey.get(key) ?? null);
+}, BATCH_OPTIONS);
+
+const keysLoader = new DataLoader(async (prefixes: readonly string[]) => {
+  const keys = await getDeviceServices().rowStorage.getAllKeys();
+  return prefixes.map((prefix) => keys.filter((key) => key.startsWith(prefix)).sort());
+}, BATCH_OPTIONS);
 
 export function parseStoredValue<Value>(
   json: string | null,
@@ -27,9 +44,8 @@ export async function readStoredValues<Value>(
   keys: string[],
   schema: z.ZodType<Value>,
 ): Promise<(Value | null)[]> {
-  if (keys.length === 0) return [];
-  const jsonByKey = new Map(await getDeviceServices().rowStorage.multiGet(keys));
-  return keys.map((key) => parseStoredValue(jsonByKey.get(key) ?? null, schema));
+  const jsonValues = await Promise.all(keys.map((key) => jsonLoader.load(key)));
+  return jsonValues.map((json) => parseStoredValue(json, schema));
 }
 
 export async function readStoredValue<Value>(
@@ -59,7 +75,6 @@ export async function removeStoredValues(keys: string[]): Promise<void> {
   if (keys.length > 0) await getDeviceServices().rowStorage.multiRemove(keys);
 }
 
-export async function listStoredKeys(prefix: string): Promise<string[]> {
-  const keys = await getDeviceServices().rowStorage.getAllKeys();
-  return keys.filter((key) => key.startsWith(prefix)).sort();
+export function listStoredKeys(prefix: string): Promise<string[]> {
+  return keysLoader.load(prefix);
 }

@@ -1,7 +1,7 @@
 import type { Channel } from '../../../core/channels';
-import type { SalesChunk } from '../../../core/contracts/sales';
+import type { SalesRow } from '../../../core/contracts/sales';
 import { addDays, countDays, listYears, mergeRanges, type DayRange } from '../../../core/days';
-import { OperationError, getErrorCode } from '../../../core/errors';
+import { OperationError, getErrorCode, type ErrorCode } from '../../../core/errors';
 import { getAmazonHistoryRange } from '../../../core/periods';
 import { RESTATEMENT_DAY_COUNT, getSalesSyncRange } from '../../../core/salesSyncRange';
 import { getChannels } from '../../stores/accountsStore';
@@ -11,6 +11,7 @@ import {
   startChannelSyncs,
 } from '../../stores/salesProgressStore';
 import { streamFromBackend } from '../api/backend';
+import type { SeriesUpdate } from '../figures/dayRowTable';
 import { salesTable } from '../figures/salesTable';
 
 type ChannelPlan = { channel: Channel; range: DayRange };
@@ -23,16 +24,14 @@ async function planChannelSync(channel: Channel): Promise<ChannelPlan> {
   return { channel, range: getSalesSyncRange(series, channel.today) };
 }
 
-async function storeChunk(channel: Channel, chunk: SalesChunk): Promise<void> {
-  if (!chunk.ok)
-    throw new OperationError(chunk.errorCode, `streamSales failed for ${chunk.marketplaceId}`);
-  if (chunk.currency !== channel.marketplace.currency) {
-    throw new OperationError(
-      'unexpected_response',
-      `${chunk.marketplaceId} answered in ${chunk.currency}`,
-    );
+async function storeUpdates(sellerId: string, updates: SeriesUpdate<SalesRow>[]): Promise<void> {
+  let errorCode: ErrorCode | null = null;
+  try {
+    await salesTable.writeUpdates(sellerId, updates);
+  } catch (error) {
+    errorCode = getErrorCode(error);
   }
-  await salesTable.writeSeries(channel, chunk, chunk.fetchedAtMs);
+  for (const { channel } of updates) finishChannelSync(channel.key, errorCode);
 }
 
 /** Removes each channel from `unanswered` when its chunk arrives. */
@@ -47,22 +46,23 @@ async function fetchPlans(
   // The extra day covers a phone clock that is behind at midnight. The backend clamps it.
   const request = { sellerId, marketplaceIds, period: { start, end: addDays(end, 1) } };
 
-  const writes: Promise<void>[] = [];
+  // The chunks that arrive during one write are stored together by the next.
+  const queuedUpdates: SeriesUpdate<SalesRow>[] = [];
+  let lastWrite = Promise.resolve();
   try {
     await streamFromBackend('streamSales', request, (chunk) => {
       const channel = plans.find(
         (plan) => plan.channel.marketplace.id === chunk.marketplaceId,
       )?.channel;
       if (!channel || !unanswered.delete(channel)) return;
-      writes.push(
-        storeChunk(channel, chunk).then(
-          () => finishChannelSync(channel.key, null),
-          (error: unknown) => finishChannelSync(channel.key, getErrorCode(error)),
-        ),
-      );
+      if (!chunk.ok) return finishChannelSync(channel.key, chunk.errorCode);
+      if (chunk.currency !== channel.marketplace.currency)
+        return finishChannelSync(channel.key, 'unexpected_response');
+      queuedUpdates.push({ channel, series: chunk, fetchedAtMs: chunk.fetchedAtMs });
+      lastWrite = lastWrite.then(() => storeUpdates(sellerId, queuedUpdates.splice(0)));
     });
   } finally {
-    await Promise.all(writes);
+    await lastWrite;
   }
 }
 
