@@ -51,6 +51,15 @@ export async function dispatchOperation(
   }
   const contract: OperationContract = OPERATIONS[name];
   const route = ROUTES[name] as Route<unknown, unknown, unknown>;
+  let isSettled = false;
+
+  // A write after the response has ended, or to a phone that has gone, must not crash the instance.
+  function sendChunk(chunk: unknown): void {
+    if (isSettled) return;
+    response
+      ?.sendChunk(contract.chunk?.parse(chunk))
+      .catch((error) => logFailure('sendChunk', error));
+  }
 
   try {
     const result = await route({
@@ -58,12 +67,14 @@ export async function dispatchOperation(
       rawRequest: request.rawRequest,
       userId: request.auth?.uid ?? null,
       parseRequest: () => parseRequestData(contract, request.data),
-      sendChunk: (chunk) => void response?.sendChunk(contract.chunk?.parse(chunk)),
+      sendChunk,
     });
     return contract.response.parse(result);
   } catch (error) {
     logFailure(name, error);
     const code = getErrorCode(error);
     throw new HttpsError(STATUSES_BY_CODE[code] ?? 'internal', code, { code });
+  } finally {
+    isSettled = true;
   }
 }
