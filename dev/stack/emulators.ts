@@ -9,7 +9,7 @@ import { CACHE_DIRECTORY, registerCleanup, startService } from './processes';
 
 const CONFIG_DIRECTORY = resolve('test/emulator');
 // The emulator starts a worker, in about two seconds, for each concurrent call of a function.
-const WARM_API_WORKER_COUNT = 4;
+const WARM_API_WORKER_COUNT = 6;
 
 export async function assertEmulatorsCanStart(): Promise<void> {
   assertCommandExists('firebase', 'the Firebase CLI');
