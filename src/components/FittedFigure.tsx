@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { textStyles, type ColorName, type TextVariant } from '../theme';
+import { estimateWidthEm } from './figureWidth';
 import ThemedText from './ThemedText';
-
-// An upper bound for the mean width of a figure's characters in the system fonts, in em.
-const CHARACTER_WIDTH_EM = 0.64;
 
 export type FittedFigureProps = {
   value: string;
@@ -27,10 +25,7 @@ export default function FittedFigure({
 }: FittedFigureProps) {
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const preferredSize = textStyles[variant].fontSize * PixelRatio.getFontScale();
-  const fontSize = Math.min(
-    preferredSize,
-    Math.floor(availableWidth / (value.length * CHARACTER_WIDTH_EM)),
-  );
+  const fontSize = Math.min(preferredSize, Math.floor(availableWidth / estimateWidthEm(value)));
   return (
     <ThemedText
       variant={variant}

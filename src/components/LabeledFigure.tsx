@@ -1,12 +1,10 @@
 import { t } from 'i18next';
-import { PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { UNKNOWN_FIGURE } from '../i18n/figures';
 import { gaps, type ColorName } from '../theme';
+import { getReadableWidth } from './figureWidth';
 import FittedFigure, { type FittedFigureProps } from './FittedFigure';
 import ThemedText from './ThemedText';
-
-// Below this width per character, an inline figure moves under its label instead of shrinking.
-const MIN_CHARACTER_WIDTH = 8;
 
 type LabeledFigureProps = FittedFigureProps & {
   label: string;
@@ -29,7 +27,6 @@ export default function LabeledFigure({
   const { value } = figureProps;
   const spokenValue = value === UNKNOWN_FIGURE ? t('common.unknownFigure') : value;
   const isInline = layout === 'inline';
-  const flexBasis = value.length * MIN_CHARACTER_WIDTH * PixelRatio.getFontScale();
   return (
     <View
       accessible
@@ -45,7 +42,7 @@ export default function LabeledFigure({
         {label}
       </ThemedText>
       {isInline ? (
-        <View style={[styles.inlineFigure, { flexBasis }]}>
+        <View style={[styles.inlineFigure, { flexBasis: getReadableWidth(value) }]}>
           <FittedFigure align="right" {...figureProps} />
         </View>
       ) : (

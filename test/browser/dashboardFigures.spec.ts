@@ -114,6 +114,12 @@ test.describe('on a 320-point screen in German number format', () => {
       Array(9).fill(/^9\.876\.543\.210,99\s\S+$/),
     );
     await expectNoClippedText(page);
+    const fontSizes = await page
+      .getByText(/^9\.876\.543/)
+      .evaluateAll((figures) =>
+        figures.map((figure) => parseFloat(getComputedStyle(figure).fontSize)),
+      );
+    expect(Math.min(...fontSizes)).toBeGreaterThanOrEqual(12);
   });
 });
 

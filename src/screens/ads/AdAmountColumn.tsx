@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AdSummary } from '../../../core/adSummary';
+import { getReadableWidth } from '../../components/figureWidth';
 import FittedFigure from '../../components/FittedFigure';
 import ThemedText from '../../components/ThemedText';
 import { formatAmount } from '../../i18n/figures';
@@ -14,8 +15,11 @@ type AdAmountColumnProps = { name: 'spend' | 'net'; currencyLines: AdSummary['cu
 export default function AdAmountColumn({ name, currencyLines }: AdAmountColumnProps) {
   const { t } = useTranslation();
   const align = name === 'spend' ? 'left' : 'right';
+  const readableWidths = currencyLines.map((line) =>
+    getReadableWidth(formatAmount(line[`${name}Minor`], line.currency)),
+  );
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { flexBasis: Math.max(...readableWidths) }]}>
       <ThemedText aria-hidden variant="caption" color="textMuted" style={{ textAlign: align }}>
         {t(`ads.columns.${name}`)}
       </ThemedText>
@@ -48,7 +52,7 @@ export default function AdAmountColumn({ name, currencyLines }: AdAmountColumnPr
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
+  column: { flexGrow: 1, flexShrink: 1 },
   // Figures shrink to different sizes, and the two columns' lines must still align.
   line: { minHeight: 26, justifyContent: 'center' },
 });

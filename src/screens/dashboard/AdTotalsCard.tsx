@@ -77,6 +77,6 @@ const useStyles = defineStyles((palette) => ({
   card: { gap: 8, paddingHorizontal: gaps.page - 1, paddingVertical: gaps.large },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 20 },
   time: { flex: 1 },
-  figures: { flexDirection: 'row', gap: gaps.small },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: gaps.small },
   orders: { paddingTop: 8, borderTopWidth: 1, borderColor: palette.border },
 }));

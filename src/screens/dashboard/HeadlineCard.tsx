@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { mergeRanges } from '../../../core/days';
+import { listDailyOrderCounts } from '../../../core/orderTrend';
 import type { Period } from '../../../core/periods';
 import type { SalesSummary } from '../../../core/salesSummary';
 import GlyphButton from '../../components/GlyphButton';
@@ -32,7 +33,8 @@ export default function HeadlineCard({
   if (activeChannels.length === 0) return null;
 
   const dates = formatDayRange(activeChannels.map(({ range }) => range).reduce(mergeRanges));
-  const isToday = period.name === 'today';
+  const dailyOrderCounts = period.name === 'today' ? listDailyOrderCounts(activeChannels) : [];
+  const hasRecentOrders = dailyOrderCounts.some(Boolean);
   const openExplanation = () => setIsExplanationOpen(true);
 
   return (
@@ -68,9 +70,9 @@ export default function HeadlineCard({
               labelColor="headlineMuted"
               testID="headline-orders"
             />
-            {isToday && <OrderTrend channelSales={activeChannels} />}
+            {hasRecentOrders && <OrderTrend orderCounts={dailyOrderCounts} />}
           </View>
-          {isToday && <LastWeekComparison channelSales={activeChannels} />}
+          {hasRecentOrders && <LastWeekComparison channelSales={activeChannels} />}
         </View>
         {orderCount === 0 && activeChannels.every(({ isComplete }) => isComplete) && (
           <ThemedText variant="label" color="onFill">

@@ -3,17 +3,24 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import type { ChannelAds } from '../../../core/adSummary';
 import type { ChannelSummary } from '../../../core/salesSummary';
+import { getReadableWidth } from '../../components/figureWidth';
+import { formatAmount } from '../../i18n/figures';
 import { gaps } from '../../theme';
 import AdCard from './AdCard';
 import MarketplaceCard from './MarketplaceCard';
 
-// With large text the two cards no longer fit side by side, and stack.
+// With large text or a long amount the two cards no longer fit side by side, and stack.
 const MIN_CARD_WIDTH = 136;
 
 type MarketplaceRowProps = { summary: ChannelSummary; channelAds: ChannelAds[] };
 
 function MarketplaceRow({ summary, channelAds }: MarketplaceRowProps) {
-  const cardStyle = [styles.card, { flexBasis: MIN_CARD_WIDTH * PixelRatio.getFontScale() }];
+  const salesText = formatAmount(summary.salesMinor, summary.channel.marketplace.currency);
+  const flexBasis = Math.max(
+    MIN_CARD_WIDTH * PixelRatio.getFontScale(),
+    getReadableWidth(salesText) + 2 * gaps.large,
+  );
+  const cardStyle = [styles.card, { flexBasis }];
   return (
     <View style={styles.row}>
       <MarketplaceCard summary={summary} style={cardStyle} />

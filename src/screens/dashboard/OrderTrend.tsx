@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { listDailyOrderCounts } from '../../../core/orderTrend';
-import type { ChannelSales } from '../../../core/salesSummary';
+import type { Figure } from '../../../core/metrics';
 import ThemedText from '../../components/ThemedText';
 import TrendLine from '../../components/TrendLine';
 
-export default function OrderTrend({ channelSales }: { channelSales: ChannelSales[] }) {
+export default function OrderTrend({ orderCounts }: { orderCounts: Figure[] }) {
   const { t } = useTranslation();
-  const orderCounts = listDailyOrderCounts(channelSales);
-  if (!orderCounts.some(Boolean)) return null;
-
   const counts = orderCounts.map((count) => count ?? t('common.unknownFigure')).join(', ');
   return (
     <View

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { setAlertEnabled } from '../../../core/alertSettings';
 import ActionButton from '../../components/ActionButton';
 import Glyph from '../../components/Glyph';
@@ -58,10 +58,16 @@ export default function SaleAlertOffer() {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: 0,
     paddingVertical: gaps.tight,
     paddingRight: gaps.tight,
   },
-  message: { flex: 1, paddingHorizontal: gaps.medium },
+  message: {
+    flexGrow: 1,
+    flexBasis: 110 * PixelRatio.getFontScale(),
+    paddingHorizontal: gaps.medium,
+  },
 });
