@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
+import type { PushMessage } from '../../core/contracts/alerts';
 import { TOUR_STOPS } from '../../test/browser/screenTour';
 import sample from '../../test/storedData/1.0.0.json';
 import { navigationRef } from '../navigation';
 import { queryClient } from '../services/queryClient';
+import { openConnectAds } from '../services/session/sessionNavigation';
+import { getAccounts } from '../stores/accountsStore';
 import { useAnalyticsViewStore } from '../stores/analyticsViewStore';
+import { showNotice } from '../stores/pushStore';
 import { selectShellTab } from '../stores/shellTabStore';
 
 // A backend that never answers, so that the screens show stored figures alone.
@@ -69,4 +73,21 @@ test('a sheet closes when another screen opens over its own', async () => {
   await act(() => navigationRef.navigate('ProductAdSpend', {}));
 
   expect(screen.queryByTestId('apply-range', { includeHiddenElements: true })).toBeNull();
+});
+
+test('Connect Ads opens without a console error', async () => {
+  await screen.findByTestId('ad-card-GB');
+
+  await act(() => openConnectAds({ sellerId: getAccounts()[0].sellerId }));
+
+  expect(screen.getByTestId('connected-account')).toBeOnTheScreen();
+  expect(consoleError).not.toHaveBeenCalled();
+});
+
+test('a push shows its notice on a screen that covers the shell', async () => {
+  await pressControls(['tab-menu', 'menu-settings']);
+
+  await act(() => showNotice({ id: 'push1', kind: 'sale', title: 'New sale' } as PushMessage));
+
+  expect(screen.getByTestId('push-notice')).toHaveTextContent(/New sale/);
 });

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
+import { Appearance, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { create } from 'zustand';
 import { PALETTES, type Palette } from './palette';
 
 export type { ColorName, Palette, Tone } from './palette';
@@ -30,8 +31,12 @@ export type TextVariant = keyof typeof textStyles;
 
 export const pressedStyle: ViewStyle = { opacity: 0.85, transform: [{ scale: 0.98 }] };
 
+// One listener serves every component, so that all of them change theme in the same render.
+const useAppearanceStore = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearanceStore.setState({ colorScheme }));
+
 export function useThemeName(): keyof typeof PALETTES {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useAppearanceStore(({ colorScheme }) => (colorScheme === 'dark' ? 'dark' : 'light'));
 }
 
 export function usePalette(): Palette {

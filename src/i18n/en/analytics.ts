@@ -72,7 +72,7 @@ export const analytics = {
       'Ad sales exceed sales here, because Amazon can credit an order to the day of its click. Organic is shown as zero.',
   },
   efficiency: {
-    intro: 'From Amazon’s ad reports',
+    intro: 'From ad reports',
     acos: 'ACOS',
     roas: 'ROAS',
     ctr: 'CTR',

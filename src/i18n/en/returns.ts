@@ -15,7 +15,7 @@ export const returns = {
   missing: 'Not included yet: {{names}}.',
   noFbaReport:
     'Amazon made no FBA returns report. That is normal if you ship every order yourself. If you use FBA, these rates are too low until the next report, in about four hours.',
-  importing: 'Importing from Amazon, newest first: {{doneCount}} of {{totalCount}} reports',
+  importing: 'Importing, newest first: {{doneCount}} of {{totalCount}} reports',
   waitingTitle: 'Waiting for Amazon’s reports',
   waitingMessage: 'They can take a few minutes. You can leave and come back.',
   offlineTitle: 'Not saved on this phone yet',
