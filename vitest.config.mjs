@@ -16,8 +16,6 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'integration',
-          // Each file has its own stack, and loading the backend anew for each would double the time.
-          isolate: false,
           include: ['test/{backend,rules}/**/*.test.ts'],
         },
       },
