@@ -23,6 +23,8 @@ export class Ledger {
   readonly health = new Map<string, Health>();
   readonly campaigns = new Map<string, Campaign>();
   readonly adDays = new Map<string, AdDay>();
+  // Scanning all of a large seller's orders for each sales call would distort the benchmarks.
+  private readonly ordersByStorefront = new Map<string, Order[]>();
 
   /** Adds the scenario's rows. A row replaces one with the same key. */
   addScenario(scenario: Scenario, nowMs: number): void {
@@ -30,6 +32,7 @@ export class Ledger {
     this.salesLagMinutes = scenario.salesLagMinutes ?? this.salesLagMinutes;
     this.loginUriHop = scenario.loginUriHop ?? this.loginUriHop;
 
+    this.ordersByStorefront.clear();
     for (const account of scenario.accounts) this.accounts.set(account.sellerId, account);
     for (const product of scenario.products) this.products.set(product.asin, product);
     for (const order of scenario.orders) {
@@ -53,6 +56,18 @@ export class Ledger {
     return [...this.orders.values()].filter(
       (order) => order.sellerId === sellerId && order.createdAtMs <= untilMs,
     );
+  }
+
+  /** One account's orders in one marketplace, newest first. */
+  listStorefrontOrders(sellerId: string, marketplace: string): readonly Order[] {
+    const key = `${sellerId}:${marketplace}`;
+    const orders =
+      this.ordersByStorefront.get(key) ??
+      this.listOrders(sellerId, Infinity)
+        .filter((order) => order.marketplace === marketplace)
+        .sort((first, second) => second.createdAtMs - first.createdAtMs);
+    this.ordersByStorefront.set(key, orders);
+    return orders;
   }
 
   private assignSeller<Row extends { sellerId?: string; marketplace: string }>(

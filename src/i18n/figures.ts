@@ -30,7 +30,7 @@ const getDigitOptions = (digitCount: number) => ({
   maximumFractionDigits: digitCount,
 });
 
-export function formatAmount(amountMinor: Figure, currency: Currency): string {
+export function formatMinorAmount(amountMinor: Figure, currency: Currency): string {
   const amount = amountMinor === null ? null : convertToMajor(amountMinor, currency);
   return formatFigure(amount, {
     style: 'currency',

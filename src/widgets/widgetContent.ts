@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { DayRange } from '../../core/days';
 import type { TodayEntry } from '../../core/todayTimeline';
 import { formatDay, formatMoment, getPhoneDay } from '../i18n/dates';
-import { UNKNOWN_FIGURE, formatAmount, formatCount } from '../i18n/figures';
+import { UNKNOWN_FIGURE, formatMinorAmount, formatCount } from '../i18n/figures';
 import { getChannelName } from '../i18n/names';
 import type { WidgetContent, WidgetSnapshot } from './widgetPublisher';
 
@@ -50,7 +50,7 @@ function formatSales({ currencyLines }: TodayEntry): string[] {
   return [
     ...currencyLines.filter(({ salesMinor }) => salesMinor !== 0),
     ...currencyLines.filter(({ salesMinor }) => salesMinor === 0),
-  ].map(({ salesMinor, currency }) => formatAmount(salesMinor, currency));
+  ].map(({ salesMinor, currency }) => formatMinorAmount(salesMinor, currency));
 }
 
 export function formatWidgetSnapshot(timeline: TodayEntry[]): WidgetSnapshot {

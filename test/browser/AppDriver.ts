@@ -69,14 +69,19 @@ export class AppDriver {
     const phone = new TestPhone(this.stack);
     const signInPage = await phone.navigate(new URL(await popup.evaluate(({ url }) => url)));
     const { url } = await phone.allowAccess(signInPage, sellerId);
-    await this.page.evaluate((message) => window.postMessage(message), { url: url.href, expoSender: url.searchParams.get('state') });
+    await this.page.evaluate((message) => window.postMessage(message), {
+      url: url.href,
+      expoSender: url.searchParams.get('state'),
+    });
   }
 
   /** Loads `scenario`, signs in to each of its accounts and waits for the first sales sync. */
   async signIn(scenario: ScenarioInput, { connectAds = false } = {}): Promise<void> {
     // The acceptance checks, which run on the Functions emulator, use the real popup.
     const giveConsent = (testId: string, sellerId: string) =>
-      this.stack.usesFunctionsEmulator ? this.giveConsent(this.page.getByTestId(testId), sellerId) : this.giveConsentOverHttp(this.page.getByTestId(testId), sellerId);
+      this.stack.usesFunctionsEmulator
+        ? this.giveConsent(this.page.getByTestId(testId), sellerId)
+        : this.giveConsentOverHttp(this.page.getByTestId(testId), sellerId);
 
     await this.stack.control.loadScenario(scenario);
     await this.launch();
@@ -90,6 +95,11 @@ export class AppDriver {
       else await this.page.getByTestId('skip-ads').click();
       await this.waitForSalesSync();
     }
+    // The cards and the shell's syncs mount one frame after the headline.
+    await this.page
+      .getByTestId(/^marketplace-card-/)
+      .first()
+      .waitFor();
   }
 
   async waitForSalesSync(): Promise<void> {

@@ -77,7 +77,11 @@ test('titles are kept on the phone for an offline launch', async ({ app, page })
   await expect(page.getByTestId('product-title')).toHaveText(expectedTitles);
 });
 
-test('a list of 5,000 products fetches titles only for rows that are shown', async ({ app, page, control }) => {
+test('a list of 5,000 products fetches titles only for rows that are shown', async ({
+  app,
+  page,
+  control,
+}) => {
   await openProductList(app, createLongListScenario(5000));
   await purchaseFromProductList(page);
   await expect(page.getByText('Mug 5', { exact: true })).toBeVisible();

@@ -2,7 +2,13 @@ import which from 'which';
 import { SetupError } from '../../dev/stack/prerequisites';
 
 // The headless shell comes first, since it uses the least CPU.
-const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+const COMMAND_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+];
 
 export function findChromium(): string {
   const executablePath =

@@ -31,7 +31,8 @@ export class TestPhone {
     init: RequestInit = {},
     editUrl?: ConsentOptions['editUrl'],
   ): Promise<{ url: URL; status?: number; html: string }> {
-    const returnsToApp = !startUrl.protocol.startsWith('http') || startUrl.origin === this.stack.addresses.appUrl;
+    const returnsToApp =
+      !startUrl.protocol.startsWith('http') || startUrl.origin === this.stack.addresses.appUrl;
     if (returnsToApp) return { url: startUrl, html: '' };
     if (startUrl.hostname !== 'localhost')
       throw new Error(`redirect leaves this machine: ${startUrl}`);
@@ -70,7 +71,11 @@ export class TestPhone {
   }
 
   /** Signs in on the simulator's page and allows access. */
-  async allowAccess(signInPage: { url: URL; html: string }, sellerId: string, editUrl?: ConsentOptions['editUrl']) {
+  async allowAccess(
+    signInPage: { url: URL; html: string },
+    sellerId: string,
+    editUrl?: ConsentOptions['editUrl'],
+  ) {
     const formPath = /action="([^"]+)"/.exec(signInPage.html)?.[1];
     if (!formPath)
       throw new Error(`expected the sign-in form at ${signInPage.url}, got: ${signInPage.html}`);

@@ -92,11 +92,11 @@ export function createOrderMetricsApi(simulator: Simulator): Router {
     const { startMs, endMs, zone, unit } = parseQuery(request.query, simulator.getNowMs());
 
     const countedUntilMs = simulator.getNowMs() - simulator.ledger.salesLagMinutes * MINUTE_MS;
+    const lastMs = Math.min(countedUntilMs, endMs - 1);
     const remainingOrders = simulator.ledger
-      .listOrders(account.sellerId, Math.min(countedUntilMs, endMs - 1))
-      .filter((order) => order.marketplace === store.countryCode && order.createdAtMs >= startMs)
-      .filter((order) => order.kind === 'sale' && order.status !== 'CANCELLED')
-      .sort((first, second) => second.createdAtMs - first.createdAtMs);
+      .listStorefrontOrders(account.sellerId, store.countryCode)
+      .filter(({ createdAtMs }) => startMs <= createdAtMs && createdAtMs <= lastMs)
+      .filter((order) => order.kind === 'sale' && order.status !== 'CANCELLED');
 
     const payload = [];
     for (let bucketStartMs = startMs; bucketStartMs < endMs;) {

@@ -4,7 +4,7 @@ import type { AdSummary } from '../../../core/adSummary';
 import { getReadableWidth } from '../../components/figureWidth';
 import FittedFigure from '../../components/FittedFigure';
 import ThemedText from '../../components/ThemedText';
-import { formatAmount } from '../../i18n/figures';
+import { formatMinorAmount } from '../../i18n/figures';
 import { getNetColor } from './getNetColor';
 
 const MAX_LARGE_LINE_COUNT = 2;
@@ -16,7 +16,7 @@ export default function AdAmountColumn({ name, currencyLines }: AdAmountColumnPr
   const { t } = useTranslation();
   const align = name === 'spend' ? 'left' : 'right';
   const readableWidths = currencyLines.map((line) =>
-    getReadableWidth(formatAmount(line[`${name}Minor`], line.currency)),
+    getReadableWidth(formatMinorAmount(line[`${name}Minor`], line.currency)),
   );
   return (
     <View style={[styles.column, { flexBasis: Math.max(...readableWidths) }]}>
@@ -25,7 +25,7 @@ export default function AdAmountColumn({ name, currencyLines }: AdAmountColumnPr
       </ThemedText>
       {currencyLines.map(({ currency, ...amounts }) => {
         const amountMinor = amounts[`${name}Minor`];
-        const value = formatAmount(amountMinor, currency);
+        const value = formatMinorAmount(amountMinor, currency);
         return (
           <View
             key={currency}

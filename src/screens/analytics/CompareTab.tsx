@@ -7,7 +7,7 @@ import LabeledFigure from '../../components/LabeledFigure';
 import SurfaceCard from '../../components/SurfaceCard';
 import { useAnalyticsSummary } from '../../hooks/useAnalyticsSummary';
 import { usePeriod } from '../../hooks/usePeriod';
-import { formatAmount, formatCount, formatRatio } from '../../i18n/figures';
+import { formatMinorAmount, formatCount, formatRatio } from '../../i18n/figures';
 import { joinChannelNames } from '../../i18n/names';
 import AnalyticsList from './AnalyticsList';
 import CardNote from './CardNote';
@@ -20,7 +20,11 @@ function CompareCard({ item }: { item: ComparedChannel }) {
   const styles = useCardStyles();
   const { countryCode, currency } = item.channel.marketplace;
   const figures = [
-    { name: 'sales', value: formatAmount(item.salesMinor, currency), style: styles.wideColumn },
+    {
+      name: 'sales',
+      value: formatMinorAmount(item.salesMinor, currency),
+      style: styles.wideColumn,
+    },
     { name: 'orders', value: formatCount(item.orderCount), style: styles.column },
     { name: 'units', value: formatCount(item.unitCount), style: styles.column },
   ] as const;

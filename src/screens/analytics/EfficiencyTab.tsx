@@ -7,7 +7,7 @@ import SurfaceCard from '../../components/SurfaceCard';
 import ToneTag from '../../components/ToneTag';
 import { useAnalyticsSummary, type AnalyticsChannel } from '../../hooks/useAnalyticsSummary';
 import { usePeriod } from '../../hooks/usePeriod';
-import { formatAmount, formatCount, formatDecimal, formatRatio } from '../../i18n/figures';
+import { formatMinorAmount, formatCount, formatDecimal, formatRatio } from '../../i18n/figures';
 import type { TextVariant } from '../../theme';
 import AdsStatusNotices from '../ads/AdsStatusNotices';
 import AdCoverageNotes from './AdCoverageNotes';
@@ -28,10 +28,10 @@ function EfficiencyCard({ item }: { item: AnalyticsChannel }) {
     roas: formatDecimal(efficiency.roas, 2),
     conversion: formatRatio(efficiency.conversion),
     ctr: formatRatio(efficiency.ctr, 2),
-    cpc: formatAmount(efficiency.cpcMinor, currency),
+    cpc: formatMinorAmount(efficiency.cpcMinor, currency),
     clicks: formatCount(total.clickCount),
-    spend: formatAmount(total.reportedSpendMinor, currency),
-    adSales: formatAmount(total.adSalesMinor, currency),
+    spend: formatMinorAmount(total.reportedSpendMinor, currency),
+    adSales: formatMinorAmount(total.adSalesMinor, currency),
   };
 
   const renderRow = (names: (keyof typeof values)[], variant: TextVariant) => (

@@ -12,7 +12,7 @@ import ThemedText from '../../components/ThemedText';
 import type { AnalyticsGroup } from '../../hooks/useAnalyticsSummary';
 import { formatSignedRatio } from '../../i18n/chartFigures';
 import { formatDayRange } from '../../i18n/dates';
-import { formatAmount, formatCount } from '../../i18n/figures';
+import { formatMinorAmount, formatCount } from '../../i18n/figures';
 import { joinChannelNames } from '../../i18n/names';
 import type { ColorName } from '../../theme';
 import CardNote from './CardNote';
@@ -35,7 +35,7 @@ function GrowthSection({ figures, currency }: { figures: MeasureGrowth; currency
   const { measure, current, prior, growth } = figures;
   const largerFigure = Math.max(current ?? 0, prior ?? 0);
   const formatMeasure = (figure: Figure) =>
-    measure === 'salesMinor' ? formatAmount(figure, currency) : formatCount(figure);
+    measure === 'salesMinor' ? formatMinorAmount(figure, currency) : formatCount(figure);
 
   return (
     <View style={styles.section}>

@@ -5,7 +5,7 @@ import { sumKnownFigures } from '../../../core/metrics';
 import TimeChart from '../../components/charts/TimeChart';
 import SurfaceCard from '../../components/SurfaceCard';
 import { useMonthlyHistorySummary, type AnalyticsGroup } from '../../hooks/useAnalyticsSummary';
-import { formatAmount } from '../../i18n/figures';
+import { formatMinorAmount } from '../../i18n/figures';
 import AdsStatusNotices from '../ads/AdsStatusNotices';
 import { getNetColor } from '../ads/getNetColor';
 import AnalyticsList from './AnalyticsList';
@@ -27,7 +27,7 @@ function NetSalesCard({ group: { currency, items: channels } }: { group: Analyti
     <SurfaceCard testID={`net-card-${currency}`}>
       <TotalHeader
         title={title}
-        value={formatAmount(netMinor, currency)}
+        value={formatMinorAmount(netMinor, currency)}
         color={getNetColor(netMinor)}
         dates={t('analytics.monthlyHistory')}
         channels={channels}

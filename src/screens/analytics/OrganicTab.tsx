@@ -10,7 +10,7 @@ import ThemedText from '../../components/ThemedText';
 import { useAnalyticsSummary, type AnalyticsGroup } from '../../hooks/useAnalyticsSummary';
 import { usePeriod } from '../../hooks/usePeriod';
 import { formatDayRange } from '../../i18n/dates';
-import { formatAmount, formatRatio } from '../../i18n/figures';
+import { formatMinorAmount, formatRatio } from '../../i18n/figures';
 import { joinChannelNames } from '../../i18n/names';
 import AdsStatusNotices from '../ads/AdsStatusNotices';
 import AdCoverageNotes from './AdCoverageNotes';
@@ -38,7 +38,7 @@ function OrganicCard({ group: { currency, items: channels } }: { group: Analytic
     <SurfaceCard testID={`organic-card-${currency}`}>
       <TotalHeader
         title={t('dashboard.salesIn', { currency })}
-        value={formatAmount(split.salesMinor, currency)}
+        value={formatMinorAmount(split.salesMinor, currency)}
         dates={formatDayRange(coveredRange)}
         channels={channels}
       />
@@ -48,7 +48,7 @@ function OrganicCard({ group: { currency, items: channels } }: { group: Analytic
           <View key={name} accessible style={styles.column}>
             <LegendItem color={color} label={t(`analytics.organic.${name}`)} />
             <FittedFigure
-              value={formatAmount(split[name].amountMinor, currency)}
+              value={formatMinorAmount(split[name].amountMinor, currency)}
               variant="title"
               testID="split-amount"
             />

@@ -7,7 +7,7 @@ import TimeChart from '../../components/charts/TimeChart';
 import SurfaceCard from '../../components/SurfaceCard';
 import type { AnalyticsGroup } from '../../hooks/useAnalyticsSummary';
 import { formatDayRange } from '../../i18n/dates';
-import { formatAmount, formatCount } from '../../i18n/figures';
+import { formatMinorAmount, formatCount } from '../../i18n/figures';
 import { useAnalyticsViewStore } from '../../stores/analyticsViewStore';
 import CardNote from './CardNote';
 import { createSalesSeries } from './chartSeries';
@@ -41,7 +41,9 @@ export default function SalesChartCard({
     <SurfaceCard testID={testID}>
       <TotalHeader
         title={title}
-        value={measure === 'sales' ? formatAmount(salesMinor, currency) : formatCount(unitCount)}
+        value={
+          measure === 'sales' ? formatMinorAmount(salesMinor, currency) : formatCount(unitCount)
+        }
         dates={dates}
         channels={channels}
       />

@@ -9,7 +9,7 @@ import { convertToMajor, type Currency } from '../../../core/money';
 import type { PointStyle } from '../../components/charts/chartGeometry';
 import type { ChartSeries } from '../../components/charts/TimeChart';
 import { formatDay, formatDayRange } from '../../i18n/dates';
-import { formatAmount, formatCount, formatOrderCount } from '../../i18n/figures';
+import { formatMinorAmount, formatCount, formatOrderCount } from '../../i18n/figures';
 import { joinChannelNames } from '../../i18n/names';
 import type { ChartMeasure } from '../../stores/analyticsViewStore';
 import { describeAdCoverage } from '../ads/describeAdCoverage';
@@ -52,7 +52,7 @@ export function createSalesSeries(
     }),
     getTimeLabel: ({ range }) => formatDay(range.start, isMonthly ? 'month' : dayStyle),
     describeItem: ({ range, status, salesMinor, unitCount, orderCount }) => {
-      const sales = formatAmount(salesMinor, currency);
+      const sales = formatMinorAmount(salesMinor, currency);
       const units = t('analytics.unitCount', {
         count: unitCount ?? 0,
         formattedCount: formatCount(unitCount),
@@ -75,8 +75,8 @@ export function describeUnknownNet(totals: ChannelAdTotal[]): string {
 function listNetDetails(point: NetPoint, currency: Currency): string[] {
   if (point.netMinor === null) return [describeUnknownNet(point.totals)];
   const amounts = {
-    sales: formatAmount(point.salesMinor, currency),
-    spend: formatAmount(point.spendMinor, currency),
+    sales: formatMinorAmount(point.salesMinor, currency),
+    spend: formatMinorAmount(point.spendMinor, currency),
   };
   return [t('analytics.net.detail', amounts), ...describeAdCoverage(point.totals)];
 }
@@ -91,7 +91,7 @@ export function createNetSeries(items: NetPoint[], currency: Currency): ChartSer
     getTimeLabel: ({ month }) => formatDay(month.start, 'month'),
     describeItem: (point) => ({
       dates: formatDay(point.month.start, 'monthAndYear'),
-      value: formatAmount(point.netMinor, currency),
+      value: formatMinorAmount(point.netMinor, currency),
       valueColor: getNetColor(point.netMinor),
       details: listNetDetails(point, currency),
       caveat: describeStatus(point.status, point.netMinor),

@@ -8,7 +8,7 @@ import LabeledFigure from '../../components/LabeledFigure';
 import Tappable from '../../components/Tappable';
 import ThemedText from '../../components/ThemedText';
 import ToneTag from '../../components/ToneTag';
-import { formatAmount } from '../../i18n/figures';
+import { formatMinorAmount } from '../../i18n/figures';
 import { defineStyles, gaps, radii } from '../../theme';
 import CampaignIdentity from './CampaignIdentity';
 import { formatBidRange } from './campaignText';
@@ -46,7 +46,7 @@ const CampaignDetails = memo(function CampaignDetails({ item }: { item: Campaign
             variant="strong"
             color="amount"
             label={t(budget?.isDaily === false ? 'campaigns.totalBudget' : 'campaigns.dailyBudget')}
-            value={formatAmount(budget?.amountMinor ?? null, currency)}
+            value={formatMinorAmount(budget?.amountMinor ?? null, currency)}
             testID="campaign-budget"
             style={styles.budget}
           />

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { CampaignAction, CampaignOutcome, Exclusion } from '../../../core/campaignPlan';
 import type { BidRange, CampaignResult } from '../../../core/contracts/campaigns';
 import type { Currency } from '../../../core/money';
-import { formatAmount, formatCount, formatRatio } from '../../i18n/figures';
+import { formatMinorAmount, formatCount, formatRatio } from '../../i18n/figures';
 
 export function getCountOptions(count: number) {
   return { count, formattedCount: formatCount(count) };
@@ -13,7 +13,7 @@ export function formatCampaignCount(count: number): string {
 }
 
 export function formatRangeBounds({ minMinor, maxMinor }: BidRange, currency: Currency) {
-  return { min: formatAmount(minMinor, currency), max: formatAmount(maxMinor, currency) };
+  return { min: formatMinorAmount(minMinor, currency), max: formatMinorAmount(maxMinor, currency) };
 }
 
 export function formatBidRange(range: BidRange, currency: Currency): string {
@@ -25,7 +25,7 @@ export function formatBidRange(range: BidRange, currency: Currency): string {
 export function describeAction(action: CampaignAction, currency: Currency) {
   if (action.type === 'setState') return { name: action.state, value: '' };
   if (action.type === 'setBid')
-    return { name: action.type, value: formatAmount(action.amountMinor, currency) };
+    return { name: action.type, value: formatMinorAmount(action.amountMinor, currency) };
   const fractionDigits = String(action.percent).split('.')[1]?.length ?? 0;
   return {
     name: action.percent < 0 ? ('decrease' as const) : ('increase' as const),
@@ -37,8 +37,8 @@ export function describeExclusion({ item, cause }: Exclusion): string {
   if (!('bidMinor' in cause)) return t(`campaigns.review.exclusions.${cause.reason}`);
   const { currency } = item.channel.marketplace;
   return t(`campaigns.review.exclusions.${cause.reason}`, {
-    bid: formatAmount(cause.bidMinor, currency),
-    limit: formatAmount(cause.limitMinor, currency),
+    bid: formatMinorAmount(cause.bidMinor, currency),
+    limit: formatMinorAmount(cause.limitMinor, currency),
   });
 }
 

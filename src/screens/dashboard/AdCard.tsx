@@ -14,7 +14,7 @@ import SurfaceCard from '../../components/SurfaceCard';
 import ThemedText from '../../components/ThemedText';
 import ToneTag from '../../components/ToneTag';
 import { formatDayRange } from '../../i18n/dates';
-import { formatAmount, formatRatio } from '../../i18n/figures';
+import { formatMinorAmount, formatRatio } from '../../i18n/figures';
 import { getChannelName } from '../../i18n/names';
 import { useStackNavigation } from '../../navigation';
 import { gaps } from '../../theme';
@@ -57,7 +57,7 @@ export default function AdCard({ summary, channelAds, style }: AdCardProps) {
       </View>
       <LabeledFigure
         label={t('ads.spend')}
-        value={formatAmount(total.spendMinor, currency)}
+        value={formatMinorAmount(total.spendMinor, currency)}
         variant="title"
         color="text"
       />
@@ -70,7 +70,7 @@ export default function AdCard({ summary, channelAds, style }: AdCardProps) {
       <LabeledFigure
         layout="inline"
         label={t('ads.net')}
-        value={formatAmount(total.netMinor, currency)}
+        value={formatMinorAmount(total.netMinor, currency)}
         color={getNetColor(total.netMinor)}
       />
       {total.reportedSpendMinor === null && (

@@ -9,7 +9,7 @@ import GlyphButton from '../../components/GlyphButton';
 import LabeledFigure from '../../components/LabeledFigure';
 import ThemedText from '../../components/ThemedText';
 import { formatDayRange } from '../../i18n/dates';
-import { formatAmount, formatCount } from '../../i18n/figures';
+import { formatMinorAmount, formatCount } from '../../i18n/figures';
 import { defineStyles, gaps, radii } from '../../theme';
 import HeadlineExplanationSheet from './HeadlineExplanationSheet';
 import HeadlineNotes from './HeadlineNotes';
@@ -85,7 +85,7 @@ export default function HeadlineCard({
               key={currency}
               layout="inline"
               label={t('dashboard.salesIn', { currency })}
-              value={formatAmount(salesMinor, currency)}
+              value={formatMinorAmount(salesMinor, currency)}
               variant={currencyLines.length > MAX_LARGE_LINE_COUNT ? 'title' : 'amount'}
               color="onFill"
               labelColor="headlineMuted"

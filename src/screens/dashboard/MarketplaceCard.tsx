@@ -6,7 +6,7 @@ import LabeledFigure from '../../components/LabeledFigure';
 import SurfaceCard from '../../components/SurfaceCard';
 import ThemedText from '../../components/ThemedText';
 import ToneTag from '../../components/ToneTag';
-import { formatAmount, formatCount } from '../../i18n/figures';
+import { formatMinorAmount, formatCount } from '../../i18n/figures';
 import { getChannelName } from '../../i18n/names';
 import { useSalesProgressStore } from '../../stores/salesProgressStore';
 import { gaps } from '../../theme';
@@ -30,7 +30,7 @@ export default function MarketplaceCard({ summary, style }: MarketplaceCardProps
       </View>
       <LabeledFigure
         label={t('dashboard.sales')}
-        value={formatAmount(salesMinor, currency)}
+        value={formatMinorAmount(salesMinor, currency)}
         variant="title"
       />
       <LabeledFigure

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/shallow';
 import type { ChannelAds } from '../../../core/adSummary';
 import type { ChannelSummary } from '../../../core/salesSummary';
 import { getReadableWidth } from '../../components/figureWidth';
-import { formatAmount } from '../../i18n/figures';
+import { formatMinorAmount } from '../../i18n/figures';
 import { gaps } from '../../theme';
 import AdCard from './AdCard';
 import MarketplaceCard from './MarketplaceCard';
@@ -15,7 +15,7 @@ const MIN_CARD_WIDTH = 136;
 type MarketplaceRowProps = { summary: ChannelSummary; channelAds: ChannelAds[] };
 
 function MarketplaceRow({ summary, channelAds }: MarketplaceRowProps) {
-  const salesText = formatAmount(summary.salesMinor, summary.channel.marketplace.currency);
+  const salesText = formatMinorAmount(summary.salesMinor, summary.channel.marketplace.currency);
   const flexBasis = Math.max(
     MIN_CARD_WIDTH * PixelRatio.getFontScale(),
     getReadableWidth(salesText) + 2 * gaps.large,

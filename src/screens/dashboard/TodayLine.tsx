@@ -4,7 +4,7 @@ import { summarizeSales, type ChannelSales } from '../../../core/salesSummary';
 import SurfaceCard from '../../components/SurfaceCard';
 import ThemedText from '../../components/ThemedText';
 import { selectPeriod } from '../../hooks/usePeriod';
-import { formatAmount, formatOrderCount } from '../../i18n/figures';
+import { formatMinorAmount, formatOrderCount } from '../../i18n/figures';
 import { joinChannelNames } from '../../i18n/names';
 import { gaps } from '../../theme';
 
@@ -29,7 +29,7 @@ export default function TodayLine({ channelSales }: { channelSales: ChannelSales
         .filter(({ salesMinor }) => salesMinor !== null)
         .map(({ currency, salesMinor }) => (
           <ThemedText key={currency} variant="label" color="amount">
-            {formatAmount(salesMinor, currency)}
+            {formatMinorAmount(salesMinor, currency)}
           </ThemedText>
         ))}
       {orderCount !== null && missingChannels.length > 0 && (

@@ -14,7 +14,7 @@ import ThemedText from '../../components/ThemedText';
 import ToneTag from '../../components/ToneTag';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useRefresh } from '../../hooks/useRefresh';
-import { formatAmount, formatCount } from '../../i18n/figures';
+import { formatMinorAmount, formatCount } from '../../i18n/figures';
 import { useStackNavigation } from '../../navigation';
 import { gaps } from '../../theme';
 import SpendRowCard from './SpendRowCard';
@@ -36,7 +36,7 @@ function CurrencyHeading({ currency, spendMinor }: CurrencyRanking) {
       </ThemedText>
       <View style={styles.total}>
         <FittedFigure
-          value={formatAmount(spendMinor, currency)}
+          value={formatMinorAmount(spendMinor, currency)}
           variant="heading"
           align="right"
           testID={`products-spend-${currency}`}

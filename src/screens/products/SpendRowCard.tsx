@@ -4,7 +4,7 @@ import { calculateAcos } from '../../../core/metrics';
 import type { SpendRow } from '../../../core/productRanking';
 import LabeledFigure from '../../components/LabeledFigure';
 import SurfaceCard from '../../components/SurfaceCard';
-import { formatAmount, formatRatio } from '../../i18n/figures';
+import { formatMinorAmount, formatRatio } from '../../i18n/figures';
 import { getChannelName } from '../../i18n/names';
 import { gaps, radii } from '../../theme';
 import PicturedTitle from './PicturedTitle';
@@ -28,13 +28,13 @@ export default function SpendRowCard({ channel, asin, spendMinor, adSalesMinor }
       <View style={styles.figures}>
         <LabeledFigure
           label={t('products.spend')}
-          value={formatAmount(spendMinor, currency)}
+          value={formatMinorAmount(spendMinor, currency)}
           style={styles.amount}
           testID="row-spend"
         />
         <LabeledFigure
           label={t('products.adSales')}
-          value={formatAmount(adSalesMinor, currency)}
+          value={formatMinorAmount(adSalesMinor, currency)}
           color="text"
           style={styles.amount}
           testID="row-sales"

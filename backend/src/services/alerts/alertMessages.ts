@@ -22,7 +22,7 @@ function getCountryName(marketplaceId: MarketplaceId): string | undefined {
   return countryNames.of(getMarketplace(marketplaceId).countryCode);
 }
 
-function formatAmount(amountMinor: number, currency: Currency, localeTag: string): string {
+function formatMinorAmount(amountMinor: number, currency: Currency, localeTag: string): string {
   return convertToMajor(amountMinor, currency).toLocaleString(localeTag, {
     style: 'currency',
     currency,
@@ -35,7 +35,7 @@ export function describeSale(order: Order, localeTag: string): Alert {
   const details = [
     marketplaceId && getCountryName(marketplaceId),
     unitCount > 0 && `${unitCount} ${unitCount === 1 ? 'unit' : 'units'}`,
-    amount && formatAmount(amount.amountMinor, amount.currency, localeTag),
+    amount && formatMinorAmount(amount.amountMinor, amount.currency, localeTag),
   ];
   return {
     kind: 'sale',
@@ -54,8 +54,8 @@ export function describeSpend(
 ): Alert {
   const { marketplaceId, spendMinor, limitMinor } = spend;
   const { currency } = getMarketplace(marketplaceId);
-  const spendText = formatAmount(spendMinor, currency, localeTag);
-  const limitText = formatAmount(limitMinor, currency, localeTag);
+  const spendText = formatMinorAmount(spendMinor, currency, localeTag);
+  const limitText = formatMinorAmount(limitMinor, currency, localeTag);
   return {
     kind: 'spend',
     eventKey: `${marketplaceId}:${day}:${sentCount}`,
