@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { config as configureZod } from 'zod';
 import App from '../App';
 import { initializeTranslations } from './i18n';
 import { connectQueryClientToDevice } from './services/deviceEvents';
@@ -7,6 +8,8 @@ import { registerBackgroundSync } from './services/sync/backgroundSync';
 import { startWidgets } from './widgets/startWidgets';
 
 export function startApp(services: DeviceServices): void {
+  // Compiling each schema costs more than it saves, since most run once per launch.
+  configureZod({ jitless: true });
   installDeviceServices(services);
   initializeTranslations();
   connectQueryClientToDevice();

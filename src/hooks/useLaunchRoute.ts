@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { preloadFigures } from '../services/figures/preloadFigures';
+import { preloadSales } from '../services/figures/preloadFigures';
 import { getAccounts } from '../stores/accountsStore';
 import { usePeriodStore } from '../stores/periodStore';
 import { restoreStores } from '../stores/restoreStores';
 
 async function prepareLaunch(): Promise<'Shell' | 'Welcome'> {
   await restoreStores();
-  await preloadFigures(usePeriodStore.getState().period);
+  // Sales never wait for ads, whose cards are not in the first frame.
+  await preloadSales(usePeriodStore.getState().period);
   return getAccounts().length > 0 ? 'Shell' : 'Welcome';
 }
 

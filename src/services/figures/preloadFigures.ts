@@ -5,11 +5,16 @@ import { getHistoryScope } from './dayRowTable';
 import { preloadAdFigures } from './preloadAdFigures';
 import { salesTable } from './salesTable';
 
-/** Reads the stored rows for `period` ahead of a render, so that it shows figures in its first frame. */
-export async function preloadFigures(period: Period): Promise<void> {
+export async function preloadSales(period: Period): Promise<void> {
   const scope = getHistoryScope(period);
-  const salesReads = getChannels().map((channel) =>
-    queryClient.prefetchQuery(salesTable.getQueryOptions(channel, scope)),
+  await Promise.all(
+    getChannels().map((channel) =>
+      queryClient.prefetchQuery(salesTable.getQueryOptions(channel, scope)),
+    ),
   );
-  await Promise.all([...salesReads, preloadAdFigures(scope)]);
+}
+
+/** Reads the stored rows for `period` ahead of a render, so that its first frame has figures. */
+export async function preloadFigures(period: Period): Promise<void> {
+  await Promise.all([preloadSales(period), preloadAdFigures(getHistoryScope(period))]);
 }
