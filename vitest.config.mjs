@@ -5,6 +5,8 @@ export default defineConfig({
     // Expected failures are logged by the backend, and would bury the results.
     silent: 'passed-only',
     setupFiles: ['test/support/seedProperties.ts'],
+    // The default leaves one core free, which on two cores means no parallelism.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [

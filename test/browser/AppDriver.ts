@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page, type Request, type Route } from '@playwright/test';
 import { getTestLogin } from '../../dev/credentials';
 import type { ScenarioInput } from '../../dev/simulator/scenario';
-import type { TestStack } from '../support/testStack';
 import { TestPhone } from '../support/testPhone';
+import type { TestStack } from '../support/testStack';
 
 const abortAsOffline = (route: Route) => route.abort('internetdisconnected');
 

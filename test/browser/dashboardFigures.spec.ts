@@ -1,6 +1,11 @@
 import europe from '../scenarios/europe.json';
 import threeRegions from '../scenarios/three-regions.json';
-import { expectAccessible, expectHeadline, expectNoClippedText } from './assertions';
+import {
+  expectAccessible,
+  expectHeadline,
+  expectHeadlineAmounts,
+  expectNoClippedText,
+} from './assertions';
 import { expect, test } from './fixtures';
 
 const buildOrder = (marketplace, at, unitPrice = '10.00') => ({
@@ -19,16 +24,20 @@ for (const [name, scenario, timezoneId] of [
   test.describe(`with the phone in ${timezoneId}`, () => {
     test.use({ timezoneId });
 
-    test(`${name} shows its expected figures for all nine presets, offline`, async ({
+    test(`${name} shows its expected sales, ad spend and NET for all nine presets, offline`, async ({
       app,
       page,
     }) => {
-      await app.signIn(scenario);
+      await app.signIn(scenario, { connectAds: true });
+      await app.selectPeriod('allTime');
+      await expectHeadlineAmounts(page, 'net', scenario.expected.allTime.net);
       await app.goOffline();
 
       for (const [preset, expected] of Object.entries(scenario.expected)) {
         await app.selectPeriod(preset);
         await expectHeadline(page, expected);
+        await expectHeadlineAmounts(page, 'spend', expected.adSpend);
+        await expectHeadlineAmounts(page, 'net', expected.net);
       }
     });
   });
