@@ -13,15 +13,19 @@ function describeConnection(connection: StoredAdsConnection | undefined): Channe
 }
 
 /** One entry per channel, in the order of `useChannels`. */
-export function useChannelAds(scope: HistoryScope): {
+export function useChannelAds(
+  scope: HistoryScope,
+  { isEnabled = true } = {},
+): {
   channelAds: ChannelAds[];
   isLoading: boolean;
 } {
   const accounts = useAccountsStore((state) => state.accounts);
   const connections = useAdsConnectionsStore((state) => state.connections);
-  const { channelSeries, isLoading } = useChannelSeries(adsTable, scope);
+  const { channelSeries, isLoading } = useChannelSeries(adsTable, scope, isEnabled);
   const accountEstimates = useStoredValues(
     accounts.map(({ sellerId }) => getEstimatesQueryOptions(sellerId)),
+    isEnabled,
   );
 
   const channelAds = useMemo(

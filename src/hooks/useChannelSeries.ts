@@ -8,10 +8,15 @@ import { useStoredValues } from './useStoredValues';
 type ChannelSeries<Row extends DayRow> = StoredSeries<Row> & { channel: Channel };
 
 /** Every channel's stored rows. It reads storage only, and follows each write to `table`. */
-export function useChannelSeries<Row extends DayRow>(table: DayRowTable<Row>, scope: HistoryScope) {
+export function useChannelSeries<Row extends DayRow>(
+  table: DayRowTable<Row>,
+  scope: HistoryScope,
+  isEnabled = true,
+) {
   const channels = useChannels();
   const storedSeries = useStoredValues(
     channels.map((channel) => table.getQueryOptions(channel, scope)),
+    isEnabled,
   );
 
   const channelSeries = useMemo(

@@ -13,6 +13,11 @@ export function useResultData<Value>(results: UseQueryResult<Value>[]): (Value |
 /** A value is undefined until it is read. */
 export function useStoredValues<Value>(
   queries: ReturnType<typeof getStoredQueryOptions<Value>>[],
+  isEnabled = true,
 ): (Value | undefined)[] {
-  return useResultData(useQueries({ queries }) as UseQueryResult<Value>[]);
+  return useResultData(
+    useQueries({
+      queries: queries.map((query) => ({ ...query, enabled: isEnabled })),
+    }) as UseQueryResult<Value>[],
+  );
 }

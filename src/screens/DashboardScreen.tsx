@@ -34,7 +34,7 @@ export default function DashboardScreen() {
   const period = usePeriod();
   const pullToRefresh = useRefresh();
   const { channelSeries } = useChannelSeries(salesTable, getHistoryScope(period));
-  const { channelAds } = useChannelAds(getHistoryScope(period));
+  const { channelAds } = useChannelAds(getHistoryScope(period), { isEnabled: isFirstFramePainted });
   const summary = useMemo(
     () => summarizeSales(channelSeries, period, listAdvertisedChannelKeys(channelAds, period)),
     [channelSeries, channelAds, period],
