@@ -7,6 +7,7 @@ import { getHourlyOrdersQueryOptions } from '../services/figures/hourlyOrders';
 import { syncHourlyOrders } from '../services/sync/syncHourlyOrders';
 import { useSalesProgressStore } from '../stores/salesProgressStore';
 import { useCurrentMinuteMs } from './useCurrentMinuteMs';
+import { useStoredValues } from './useStoredValues';
 
 // Time for the rate limit to refill between two attempts.
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
@@ -18,15 +19,15 @@ export function useOrdersByHourLastWeek(channelSales: ChannelSales[]): Figure {
   const hasSalesSynced = useSalesProgressStore(({ errorCodes }) =>
     channelSales.every(({ channel }) => errorCodes[channel.key] === null),
   );
-  const storedResults = useQueries({
-    queries: channelSales.map(({ channel }) => getHourlyOrdersQueryOptions(channel)),
-  });
+  const hourlyOrders = useStoredValues(
+    channelSales.map(({ channel }) => getHourlyOrdersQueryOptions(channel)),
+  );
 
   const orderCounts = channelSales.map((sales, index) =>
-    countOrdersByHourLastWeek(sales, storedResults[index]?.data, nowMs),
+    countOrdersByHourLastWeek(sales, hourlyOrders[index], nowMs),
   );
   const missingChannels = channelSales
-    .filter((_, index) => storedResults[index]?.isSuccess && orderCounts[index] === null)
+    .filter((_, index) => hourlyOrders[index] !== undefined && orderCounts[index] === null)
     .map(({ channel }) => channel);
 
   useQueries({
