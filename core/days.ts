@@ -11,7 +11,8 @@ export function getUtcDay(timeMs: number): Day {
 }
 
 export function getUtcMidnightMs(day: Day): number {
-  return Date.parse(`${day}T00:00:00Z`);
+  // ECMAScript reads a date without a time as UTC.
+  return Date.parse(day);
 }
 
 export function addDays(day: Day, dayCount: number): Day {
@@ -56,6 +57,26 @@ export function mergeRanges(first: DayRange, second: DayRange): DayRange {
     start: getEarlierDay(first.start, second.start),
     end: getLaterDay(first.end, second.end),
   };
+}
+
+/** The parts of `range` outside all of `excludedRanges`, which must be sorted by `start`. */
+export function subtractRanges(range: DayRange, excludedRanges: DayRange[]): DayRange[] {
+  const parts: DayRange[] = [];
+  let previousEnd = addDays(range.start, -1);
+  for (const { start, end } of excludedRanges) {
+    if (end <= previousEnd || start > range.end) continue;
+    if (getDayDifference(previousEnd, start) > 1)
+      parts.push({ start: addDays(previousEnd, 1), end: addDays(start, -1) });
+    previousEnd = end;
+  }
+  if (previousEnd < range.end) parts.push({ start: addDays(previousEnd, 1), end: range.end });
+  return parts;
+}
+
+/** The first day of `ranges`, which must be sorted by `start`, that is not before `minDay`. */
+export function findFirstDayFrom(ranges: DayRange[], minDay: Day): Day | null {
+  const range = ranges.find(({ end }) => end >= minDay);
+  return range ? getLaterDay(range.start, minDay) : null;
 }
 
 export function getYear(day: Day): number {

@@ -42,7 +42,7 @@ const unitReportRequestSchema = z.object({
 export type UnitReportRequest = z.infer<typeof unitReportRequestSchema>;
 
 /** `fingerprint` is a hash of the first return's identity. It shows a repeat in another report. */
-export const productUnitsSchema = z.tuple([
+const productUnitsSchema = z.tuple([
   z.string().regex(REPORT_ASIN_PATTERN),
   countSchema,
   z.string().optional(),

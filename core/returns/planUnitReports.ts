@@ -1,23 +1,23 @@
 import { REPORT_DAY_COUNTS, type UnitReport, type UnitReportRequest } from '../contracts/returns';
 import {
   addDays,
+  findFirstDayFrom,
   getDayDifference,
   getTrailingRange,
   getUtcDay,
   getUtcMidnightMs,
   intersectRanges,
-  listDays,
   type Day,
 } from '../days';
 import { HOUR_MS } from '../time';
 import { getNextDayStartMs } from '../zoneOffsets';
 import {
-  isDayRequired,
+  listMissingRanges,
   type BlocksBySeries,
   type ReturnsScope,
   type UnitSeries,
 } from './returnsScope';
-import { indexBlocks, isSettledBlock, type UnitBlock } from './unitBlocks';
+import { findBlock, isSettledBlock, type UnitBlock } from './unitBlocks';
 import { RETURNS_REFRESH_INTERVAL_MS, getReportableRange, getUnitReportKey } from './unitReports';
 
 /**
@@ -26,6 +26,9 @@ import { RETURNS_REFRESH_INTERVAL_MS, getReportableRange, getUnitReportKey } fro
  * takes one report of each kind, and "Last 90 days" the fewest possible.
  */
 const GRID_OFFSET_DAY_COUNT = 22;
+
+/** `day` is the first one that `series` needs from `report`. */
+type NeededReport = { report: UnitReport; series: UnitSeries; day: Day };
 
 function getCoveringReport({ source, channel }: UnitSeries, day: Day, boundary: Day): UnitReport {
   const marketplaceId = channel.marketplace.id;
@@ -46,33 +49,43 @@ function getDayStartMs({ channel }: UnitSeries, day: Day): number {
 }
 
 /** The reports that would fill the unknown and stale days of `scope`, newest first. */
+export function listNeededReports(
+  scope: ReturnsScope,
+  blocksBySeries: BlocksBySeries,
+  nowMs: number,
+): NeededReport[] {
+  const range = intersectRanges(scope.range, getReportableRange(scope.today));
+  if (!range) return [];
+  const boundary = addDays(getUtcDay(scope.connectedAtMs), GRID_OFFSET_DAY_COUNT);
+  const getLastDay = (report: UnitReport) =>
+    report.source !== 'fbaReturns' && report.range.end < range.end ? report.range.end : range.end;
+
+  const reportsByKey = new Map<string, NeededReport>();
+  for (const series of scope.series) {
+    const blocks = blocksBySeries.get(series.key) ?? [];
+    const currentBlocks = blocks.filter((block) => isCurrentBlock(block, nowMs));
+    const neededRanges = listMissingRanges(series, currentBlocks);
+    let day = findFirstDayFrom(neededRanges, range.start);
+    while (day && day <= range.end) {
+      const report = getCoveringReport(series, day, boundary);
+      reportsByKey.set(getUnitReportKey(report), { report, series, day });
+      day = findFirstDayFrom(neededRanges, addDays(getLastDay(report), 1));
+    }
+  }
+  return [...reportsByKey.values()].sort((first, second) =>
+    getDayDifference(getLastDay(first.report), getLastDay(second.report)),
+  );
+}
+
+/** One request for each of `listNeededReports`. */
 export function planUnitReports(
   scope: ReturnsScope,
   blocksBySeries: BlocksBySeries,
   nowMs: number,
 ): UnitReportRequest[] {
-  const range = intersectRanges(scope.range, getReportableRange(scope.today));
-  if (!range) return [];
-  const days = listDays(range);
-  const boundary = addDays(getUtcDay(scope.connectedAtMs), GRID_OFFSET_DAY_COUNT);
-  const getLastDay = (report: UnitReport) =>
-    report.source !== 'fbaReturns' && report.range.end < range.end ? report.range.end : range.end;
-
-  const requestsByKey = new Map<string, UnitReportRequest>();
-  for (const series of scope.series) {
-    const findBlock = indexBlocks(blocksBySeries.get(series.key) ?? []);
-    let lastPlannedDay = '';
-    for (const day of days) {
-      if (day <= lastPlannedDay || !isDayRequired(series, day)) continue;
-      const block = findBlock(day);
-      if (block && isCurrentBlock(block, nowMs)) continue;
-      const report = getCoveringReport(series, day, boundary);
-      const minRequestedAtMs = block ? block.requestedAtMs + 1 : getDayStartMs(series, day);
-      requestsByKey.set(getUnitReportKey(report), { report, minRequestedAtMs });
-      lastPlannedDay = getLastDay(report);
-    }
-  }
-  return [...requestsByKey.values()].sort((first, second) =>
-    getDayDifference(getLastDay(first.report), getLastDay(second.report)),
-  );
+  return listNeededReports(scope, blocksBySeries, nowMs).map(({ report, series, day }) => {
+    const block = findBlock(blocksBySeries.get(series.key) ?? [], day);
+    const minRequestedAtMs = block ? block.requestedAtMs + 1 : getDayStartMs(series, day);
+    return { report, minRequestedAtMs };
+  });
 }

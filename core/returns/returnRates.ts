@@ -1,8 +1,16 @@
 import type { Channel } from '../channels';
-import { addDays, intersectRanges, listDays, type Day, type DayRange } from '../days';
+import {
+  addDays,
+  findFirstDayFrom,
+  getDayDifference,
+  intersectRanges,
+  subtractRanges,
+  type Day,
+  type DayRange,
+} from '../days';
 import { findMinimum } from '../lists';
-import { isDayRequired, type BlocksBySeries, type ReturnsScope } from './returnsScope';
-import { indexBlocks, isMonthlyBlock, sumBlocks, type UnitBlock } from './unitBlocks';
+import { listMissingRanges, type BlocksBySeries, type ReturnsScope } from './returnsScope';
+import { isMonthlyBlock, sumBlocks, type UnitBlock } from './unitBlocks';
 import { getReportableRange } from './unitReports';
 
 export type ProductReturns = {
@@ -26,23 +34,17 @@ export type AccountReturns = {
   products: ProductReturns[];
 };
 
-function listUnknownDays(scope: ReturnsScope, blocksBySeries: BlocksBySeries, days: Day[]): Day[] {
-  const lookups = scope.series.map((series) => ({
-    series,
-    findBlock: indexBlocks(blocksBySeries.get(series.key) ?? []),
-  }));
-  return days.filter((day) =>
-    lookups.some(({ series, findBlock }) => isDayRequired(series, day) && !findBlock(day)),
-  );
+/** The required days that some series lacks, sorted by `start`. The ranges can overlap. */
+function listUnknownRanges(scope: ReturnsScope, blocksBySeries: BlocksBySeries): DayRange[] {
+  return scope.series
+    .flatMap((series) => listMissingRanges(series, blocksBySeries.get(series.key) ?? []))
+    .sort((first, second) => getDayDifference(second.start, first.start));
 }
 
-function findCoveredRange(days: Day[], unknownDays: Day[], blocks: UnitBlock[]): DayRange | null {
-  const unknownDaySet = new Set(unknownDays);
-  const endIndex = days.findLastIndex((day) => !unknownDaySet.has(day));
-  const gapIndex = days.findLastIndex((day, index) => index < endIndex && unknownDaySet.has(day));
-  let start = days[gapIndex + 1];
-  let end = days[endIndex];
-  if (!start || !end) return null;
+function findCoveredRange(knownRanges: DayRange[], blocks: UnitBlock[]): DayRange | null {
+  const latestRange = knownRanges.at(-1);
+  if (!latestRange) return null;
+  let { start, end } = latestRange;
 
   // A month that one source holds as a whole cannot be counted in part.
   for (const block of blocks.filter(isMonthlyBlock)) {
@@ -57,10 +59,9 @@ export function summarizeReturns(
   scope: ReturnsScope,
   blocksBySeries: BlocksBySeries,
 ): AccountReturns {
-  const days = listDays(scope.range);
-  const unknownDays = listUnknownDays(scope, blocksBySeries, days);
+  const unknownRanges = listUnknownRanges(scope, blocksBySeries);
   const allBlocks = [...blocksBySeries.values()].flat();
-  const coveredRange = findCoveredRange(days, unknownDays, allBlocks);
+  const coveredRange = findCoveredRange(subtractRanges(scope.range, unknownRanges), allBlocks);
 
   const soldProducts: ProductReturns[] = [];
   const returnedProducts: ProductReturns[] = [];
@@ -86,7 +87,7 @@ export function summarizeReturns(
   const firstReportableDay = getReportableRange(scope.today).start;
   return {
     coveredRange,
-    firstMissingDay: unknownDays.find((day) => day >= firstReportableDay) ?? null,
+    firstMissingDay: findFirstDayFrom(unknownRanges, firstReportableDay),
     requestedAtMs: findMinimum(requestTimesMs),
     lacksFbaReport: allBlocks.some(
       ({ start, isUnconfirmed }) => isUnconfirmed && start >= firstReportableDay,

@@ -6,7 +6,9 @@ import {
   getEarlierDay,
   getLaterDay,
   getMonthRange,
+  intersectRanges,
   mergeRanges,
+  subtractRanges,
   type Day,
   type DayRange,
 } from '../days';
@@ -111,7 +113,11 @@ export function resolveReturnsScope(
   };
 }
 
-/** Whether `series` needs a block for `day`. */
-export function isDayRequired({ range, firstActiveDay }: UnitSeries, day: Day): boolean {
-  return day >= firstActiveDay && day >= range.start && day <= range.end;
+/** The days that `series` needs and none of `blocks` contains, in chronological order. */
+export function listMissingRanges(
+  { range, firstActiveDay }: UnitSeries,
+  blocks: UnitBlock[],
+): DayRange[] {
+  const requiredRange = intersectRanges(range, { start: firstActiveDay, end: range.end });
+  return requiredRange ? subtractRanges(requiredRange, blocks) : [];
 }

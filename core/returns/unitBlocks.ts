@@ -3,7 +3,6 @@ import type { ProductUnits } from '../contracts/returns';
 import {
   addDays,
   countDays,
-  getMonthKey,
   getMonthRange,
   getUtcMidnightMs,
   type Day,
@@ -49,12 +48,8 @@ export function sumBlocks(blocks: UnitBlock[]): ProductUnits[] {
   return [...sumsByAsin.values()];
 }
 
-/** Returns a look-up of the block that contains a day. */
-export function indexBlocks(blocks: UnitBlock[]): (day: Day) => UnitBlock | undefined {
-  const blocksByKey = new Map(
-    blocks.map((block) => [isMonthlyBlock(block) ? getMonthKey(block.start) : block.start, block]),
-  );
-  return (day) => blocksByKey.get(day) ?? blocksByKey.get(getMonthKey(day));
+export function findBlock(blocks: UnitBlock[], day: Day): UnitBlock | undefined {
+  return blocks.find(({ start, end }) => start <= day && day <= end);
 }
 
 function compactMonth(blocks: UnitBlock[], month: DayRange, today: Day): UnitBlock[] {

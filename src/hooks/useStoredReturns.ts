@@ -1,7 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Period } from '../../core/periods';
-import { planUnitReports } from '../../core/returns/planUnitReports';
+import { listNeededReports } from '../../core/returns/planUnitReports';
 import {
   mergeProductReturns,
   summarizeReturns,
@@ -46,8 +46,8 @@ export function useStoredReturns(period: Period) {
       return {
         ...summarizeReturns(scope, blocksBySeries),
         scope,
-        reportCount: planUnitReports(scope, new Map(), nowMs).length,
-        neededReportCount: planUnitReports(scope, blocksBySeries, nowMs).length,
+        reportCount: listNeededReports(scope, new Map(), nowMs).length,
+        neededReportCount: listNeededReports(scope, blocksBySeries, nowMs).length,
       };
     });
     return {

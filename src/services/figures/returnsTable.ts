@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { daySchema } from '../../../core/contracts/primitives';
-import { productUnitsSchema, type UnitCounts } from '../../../core/contracts/returns';
+import type { UnitCounts } from '../../../core/contracts/returns';
 import {
   getMonthKey,
   getMonthRange,
@@ -17,6 +16,7 @@ import {
 import { getStorageKey, getStoredQueryOptions, updateAccountValues } from './accountStorage';
 import { readPagedValue, readPagedValues, splitIntoPages } from './pagedValues';
 import type { StoredEntry } from './storedValues';
+import { unitBlocksSchema } from './unitBlocksSchema';
 
 const TABLE_NAME = 'returns';
 /** Each write also compacts this many months that have become too old to keep by day. */
@@ -24,15 +24,6 @@ const AGED_MONTH_COUNT = 3;
 
 type StoredReturns = { blocksBySeries: BlocksBySeries; titles: UnitCounts['titles'] };
 
-const monthSchema: z.ZodType<UnitBlock[]> = z.array(
-  z.object({
-    start: daySchema,
-    end: daySchema,
-    requestedAtMs: z.int(),
-    products: z.array(productUnitsSchema),
-    isUnconfirmed: z.boolean().optional(),
-  }),
-);
 const titlesSchema = z.array(z.tuple([z.string(), z.string()]));
 
 const getTitlesKey = (sellerId: string) => getStorageKey([sellerId, TABLE_NAME, 'titles']);
@@ -53,7 +44,7 @@ export async function readUnitBlocks(
   const keys = seriesKeys.flatMap((key) =>
     months.map((month) => getBlocksKey(sellerId, key, month)),
   );
-  const values = await readPagedValues(keys, monthSchema);
+  const values = await readPagedValues(keys, unitBlocksSchema);
   return new Map(
     seriesKeys.map((key, index) => {
       const seriesValues = values.slice(index * months.length, (index + 1) * months.length);
@@ -76,7 +67,7 @@ async function buildMonthEntries(
   ];
   const storedMonths = await readPagedValues(
     months.map((month) => getBlocksKey(sellerId, seriesKey, month)),
-    monthSchema,
+    unitBlocksSchema,
   );
 
   return months.flatMap((month, index): StoredEntry[] => {

@@ -1,7 +1,7 @@
 import type { CollectedUnitReport, UnitReport } from '../../../core/contracts/returns';
 import { listDays, type Day } from '../../../core/days';
 import { getSeriesKey, type ReturnsScope } from '../../../core/returns/returnsScope';
-import { indexBlocks, isMonthlyBlock, type UnitBlock } from '../../../core/returns/unitBlocks';
+import { findBlock, isMonthlyBlock, type UnitBlock } from '../../../core/returns/unitBlocks';
 import { readUnitBlocks, writeReturns } from '../figures/returnsTable';
 
 function createDayBlock(day: Day, requestedAtMs: number, products: UnitBlock['products'] = []) {
@@ -27,9 +27,8 @@ function listCancelledBlocks(
   { range, requestedAtMs }: CollectedUnitReport,
   storedBlocks: UnitBlock[],
 ): UnitBlock[] {
-  const findBlock = indexBlocks(storedBlocks);
   return listDays(range).flatMap((day) => {
-    const storedBlock = findBlock(day);
+    const storedBlock = findBlock(storedBlocks, day);
     if (storedBlock && isMonthlyBlock(storedBlock)) return [];
     const block = createDayBlock(day, requestedAtMs, storedBlock?.products);
     return source === 'fbaReturns' ? { ...block, isUnconfirmed: true } : block;

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import type { UnitBlock } from '../../../core/returns/unitBlocks';
+
+const DAY_PATTERN = z.regexes.date;
+
+function isDay(value: unknown): boolean {
+  return typeof value === 'string' && DAY_PATTERN.test(value);
+}
+
+function isProductUnits(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    typeof value[0] === 'string' &&
+    Number.isSafeInteger(value[1]) &&
+    value[1] >= 0
+  );
+}
+
+function isUnitBlock(value: Partial<UnitBlock> | null): boolean {
+  return (
+    Array.isArray(value?.products) &&
+    value.products.every(isProductUnits) &&
+    isDay(value.start) &&
+    isDay(value.end) &&
+    Number.isSafeInteger(value.requestedAtMs)
+  );
+}
+
+/** Predicates are several times faster than a schema per block, and "All time" reads thousands. */
+export const unitBlocksSchema = z.custom<UnitBlock[]>(
+  (blocks) => Array.isArray(blocks) && blocks.every(isUnitBlock),
+);
