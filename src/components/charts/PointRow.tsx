@@ -6,7 +6,6 @@ import ToneTag from '../ToneTag';
 export type PointDescription = {
   dates: string;
   value: string;
-  details: string[];
   /** Why the value is not final. */
   caveat?: string;
   valueColor?: ColorName;
@@ -19,7 +18,7 @@ export default function PointRow({
   details,
   caveat,
   valueColor = 'amount',
-}: PointDescription) {
+}: PointDescription & { details: string[] }) {
   return (
     <View accessible style={styles.row}>
       <View style={styles.line}>

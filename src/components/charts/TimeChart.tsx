@@ -21,6 +21,7 @@ export type ChartSeries<Item> = {
   getPoint: (item: Item) => ChartPoint;
   getTimeLabel: (item: Item) => string;
   describeItem: (item: Item) => PointDescription;
+  listDetails: (item: Item) => string[];
 };
 
 function findHighestIndex(points: ChartPoint[]): number {
@@ -38,7 +39,7 @@ export default function TimeChart<Item>({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { items, getPoint, getTimeLabel, describeItem } = series;
+  const { items, getPoint, getTimeLabel, describeItem, listDetails } = series;
   const points = useMemo(() => items.map(getPoint), [items, getPoint]);
   // Until the seller chooses a point, the selection follows the last one.
   const [chosenIndex, setChosenIndex] = useState(Infinity);
@@ -79,7 +80,7 @@ export default function TimeChart<Item>({
         accessibilityLabel={t('analytics.chart.label', { title, values: spokenValues })}
       />
       <View style={styles.readout} testID="chart-readout">
-        <PointRow {...describeItem(selectedItem)} />
+        <PointRow {...describeItem(selectedItem)} details={listDetails(selectedItem)} />
         {STEP_BUTTONS.map(({ name, icon, indexOffset }) => (
           <Tappable
             key={name}

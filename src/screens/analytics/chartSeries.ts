@@ -38,11 +38,22 @@ function getAxisAmount(amountMinor: Figure, currency: Currency): Figure {
   return amountMinor === null ? null : convertToMajor(amountMinor, currency);
 }
 
+function formatMeasure(
+  { salesMinor, unitCount }: SalesPoint,
+  measure: ChartMeasure,
+  currency: Currency,
+): string {
+  return measure === 'sales'
+    ? formatMinorAmount(salesMinor, currency)
+    : t('analytics.unitCount', { count: unitCount ?? 0, formattedCount: formatCount(unitCount) });
+}
+
 export function createSalesSeries(
   items: SalesPoint[],
   { currency, measure, granularity, periodRange }: SalesSeriesOptions,
 ): ChartSeries<SalesPoint> {
   const isMonthly = granularity === 'month';
+  const otherMeasure = measure === 'sales' ? 'units' : 'sales';
   const dayStyle = countDays(periodRange) > MAX_DAY_LABELLED_DAY_COUNT ? 'monthAndYear' : 'short';
   return {
     items,
@@ -51,19 +62,14 @@ export function createSalesSeries(
       style: range.end < periodRange.start ? 'context' : getPointStyle(status),
     }),
     getTimeLabel: ({ range }) => formatDay(range.start, isMonthly ? 'month' : dayStyle),
-    describeItem: ({ range, status, salesMinor, unitCount, orderCount }) => {
-      const sales = formatMinorAmount(salesMinor, currency);
-      const units = t('analytics.unitCount', {
-        count: unitCount ?? 0,
-        formattedCount: formatCount(unitCount),
-      });
-      return {
-        dates: isMonthly ? formatDay(range.start, 'monthAndYear') : formatDayRange(range),
-        value: measure === 'sales' ? sales : units,
-        details: [`${formatOrderCount(orderCount)} · ${measure === 'sales' ? units : sales}`],
-        caveat: describeStatus(status, salesMinor),
-      };
-    },
+    describeItem: (point) => ({
+      dates: isMonthly ? formatDay(point.range.start, 'monthAndYear') : formatDayRange(point.range),
+      value: formatMeasure(point, measure, currency),
+      caveat: describeStatus(point.status, point.salesMinor),
+    }),
+    listDetails: (point) => [
+      `${formatOrderCount(point.orderCount)} · ${formatMeasure(point, otherMeasure, currency)}`,
+    ],
   };
 }
 
@@ -93,8 +99,8 @@ export function createNetSeries(items: NetPoint[], currency: Currency): ChartSer
       dates: formatDay(point.month.start, 'monthAndYear'),
       value: formatMinorAmount(point.netMinor, currency),
       valueColor: getNetColor(point.netMinor),
-      details: listNetDetails(point, currency),
       caveat: describeStatus(point.status, point.netMinor),
     }),
+    listDetails: (point) => listNetDetails(point, currency),
   };
 }
