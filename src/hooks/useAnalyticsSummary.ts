@@ -10,8 +10,8 @@ import { summarizeSales, type ChannelSummary } from '../../core/salesSummary';
 import { getHistoryScope } from '../services/figures/dayRowTable';
 import { salesTable } from '../services/figures/salesTable';
 import { useChannelAds } from './useChannelAds';
-import { useChannels } from './useChannels';
 import { useChannelSeries } from './useChannelSeries';
+import { usePeriod } from './usePeriod';
 
 export type AnalyticsChannel = ChannelSummary & AdvertisedSales;
 export type AnalyticsGroup = CurrencyGroup<AnalyticsChannel>;
@@ -20,17 +20,27 @@ export type AnalyticsSummary = ReturnType<typeof useAnalyticsSummary>;
 // The period before these can start more than one calendar year back.
 const YEAR_PERIOD_NAMES: Period['name'][] = ['thisYear', 'lastYear'];
 
-/** The Dashboard's summary of `period`, and its channels grouped by currency. */
-export function useAnalyticsSummary(
-  period: Period,
-  { scope = getHistoryScope(period), includesPriorPeriod = false } = {},
-) {
-  const needsAllSales = includesPriorPeriod && YEAR_PERIOD_NAMES.includes(period.name);
+type SummaryOptions = {
+  /** Summarizes the last thirteen months instead of the selected period. */
+  isMonthlyHistory: boolean;
+  includesPriorPeriod: boolean;
+};
+
+/** The Dashboard's summary of the selected period, and its channels grouped by currency. */
+export function useAnalyticsSummary({ isMonthlyHistory, includesPriorPeriod }: SummaryOptions) {
+  const selectedPeriod = usePeriod();
+  // Either scope holds thirteen months, and the selected period's is already in memory.
+  const scope = getHistoryScope(selectedPeriod);
+  const needsAllSales = includesPriorPeriod && YEAR_PERIOD_NAMES.includes(selectedPeriod.name);
   const sales = useChannelSeries(salesTable, needsAllSales ? 'all' : scope);
   const { channelAds, isLoading: areAdsLoading } = useChannelAds(scope);
   const channelSales = sales.channelSeries;
 
   const figures = useMemo(() => {
+    const period: Period =
+      isMonthlyHistory && channelSales.length > 0
+        ? { name: 'custom', range: getMonthlyHistoryRange(channelSales) }
+        : selectedPeriod;
     const summary = summarizeSales(channelSales, period, [
       ...listAdvertisedChannelKeys(channelAds, period),
       ...(includesPriorPeriod ? listPriorSellingKeys(channelSales, period) : []),
@@ -40,18 +50,7 @@ export function useAnalyticsSummary(
       items: attachAds(items, channelAds),
     }));
     return { summary, groups };
-  }, [channelSales, channelAds, period, includesPriorPeriod]);
+  }, [channelSales, channelAds, selectedPeriod, isMonthlyHistory, includesPriorPeriod]);
 
   return { ...figures, channelSales, isLoading: sales.isLoading || areAdsLoading };
-}
-
-export function useMonthlyHistorySummary(): AnalyticsSummary {
-  const channels = useChannels();
-  const period = useMemo((): Period => {
-    if (channels.length === 0) return { name: 'today' };
-    const range = getMonthlyHistoryRange(channels.map((channel) => ({ channel })));
-    return { name: 'custom', range };
-  }, [channels]);
-  // Thirteen months never reach back further than last year.
-  return useAnalyticsSummary(period, { scope: 'recent' });
 }

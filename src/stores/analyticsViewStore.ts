@@ -17,6 +17,11 @@ export function isPaidTab(tab: AnalyticsTab): tab is PaidTab {
   return PAID_TABS.some((paidTab) => paidTab === tab);
 }
 
+/** These always show thirteen months, so no period applies. */
+export function isMonthlyHistoryTab(tab: AnalyticsTab): boolean {
+  return tab === 'monthly' || tab === 'net';
+}
+
 export type ChartMeasure = 'sales' | 'units';
 
 type AnalyticsView = {

@@ -5,8 +5,7 @@ import ChannelHeader from '../../components/ChannelHeader';
 import ShareBar from '../../components/charts/ShareBar';
 import LabeledFigure from '../../components/LabeledFigure';
 import SurfaceCard from '../../components/SurfaceCard';
-import { useAnalyticsSummary } from '../../hooks/useAnalyticsSummary';
-import { usePeriod } from '../../hooks/usePeriod';
+import type { AnalyticsSummary } from '../../hooks/useAnalyticsSummary';
 import { formatMinorAmount, formatCount, formatRatio } from '../../i18n/figures';
 import { joinChannelNames } from '../../i18n/names';
 import AnalyticsList from './AnalyticsList';
@@ -55,9 +54,8 @@ function CompareCard({ item }: { item: ComparedChannel }) {
   );
 }
 
-export default function CompareTab() {
+export default function CompareTab({ source }: { source: AnalyticsSummary }) {
   const { t } = useTranslation();
-  const source = useAnalyticsSummary(usePeriod());
   const { activeChannels, inactiveChannels } = source.summary;
   const names = joinChannelNames(inactiveChannels);
   return (

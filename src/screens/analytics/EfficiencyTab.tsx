@@ -5,8 +5,7 @@ import ChannelHeader from '../../components/ChannelHeader';
 import LabeledFigure from '../../components/LabeledFigure';
 import SurfaceCard from '../../components/SurfaceCard';
 import ToneTag from '../../components/ToneTag';
-import { useAnalyticsSummary, type AnalyticsChannel } from '../../hooks/useAnalyticsSummary';
-import { usePeriod } from '../../hooks/usePeriod';
+import type { AnalyticsChannel, AnalyticsSummary } from '../../hooks/useAnalyticsSummary';
 import { formatMinorAmount, formatCount, formatDecimal, formatRatio } from '../../i18n/figures';
 import type { TextVariant } from '../../theme';
 import AdsStatusNotices from '../ads/AdsStatusNotices';
@@ -66,9 +65,8 @@ function EfficiencyCard({ item }: { item: AnalyticsChannel }) {
   );
 }
 
-export default function EfficiencyTab() {
+export default function EfficiencyTab({ source }: { source: AnalyticsSummary }) {
   const { t } = useTranslation();
-  const source = useAnalyticsSummary(usePeriod());
   const channels = source.groups.flatMap(({ items }) => items);
   return (
     <AnalyticsList

@@ -1,10 +1,8 @@
-import { useAnalyticsSummary } from '../../hooks/useAnalyticsSummary';
-import { usePeriod } from '../../hooks/usePeriod';
+import type { AnalyticsSummary } from '../../hooks/useAnalyticsSummary';
 import AnalyticsList from './AnalyticsList';
 import GrowthCard from './GrowthCard';
 
-export default function GrowthTab() {
-  const source = useAnalyticsSummary(usePeriod(), { includesPriorPeriod: true });
+export default function GrowthTab({ source }: { source: AnalyticsSummary }) {
   return (
     <AnalyticsList
       source={source}

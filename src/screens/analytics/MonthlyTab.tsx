@@ -1,10 +1,9 @@
-import { useMonthlyHistorySummary } from '../../hooks/useAnalyticsSummary';
+import type { AnalyticsSummary } from '../../hooks/useAnalyticsSummary';
 import AnalyticsList from './AnalyticsList';
 import ChartToggles from './ChartToggles';
 import SalesChartCard from './SalesChartCard';
 
-export default function MonthlyTab() {
-  const source = useMonthlyHistorySummary();
+export default function MonthlyTab({ source }: { source: AnalyticsSummary }) {
   return (
     <AnalyticsList
       source={source}

@@ -4,7 +4,7 @@ import { listNetPoints } from '../../../core/analytics/adAnalytics';
 import { sumKnownFigures } from '../../../core/metrics';
 import TimeChart from '../../components/charts/TimeChart';
 import SurfaceCard from '../../components/SurfaceCard';
-import { useMonthlyHistorySummary, type AnalyticsGroup } from '../../hooks/useAnalyticsSummary';
+import type { AnalyticsGroup, AnalyticsSummary } from '../../hooks/useAnalyticsSummary';
 import { formatMinorAmount } from '../../i18n/figures';
 import AdsStatusNotices from '../ads/AdsStatusNotices';
 import { getNetColor } from '../ads/getNetColor';
@@ -49,8 +49,7 @@ function NetSalesCard({ group: { currency, items: channels } }: { group: Analyti
   );
 }
 
-export default function NetSalesTab() {
-  const source = useMonthlyHistorySummary();
+export default function NetSalesTab({ source }: { source: AnalyticsSummary }) {
   return (
     <AnalyticsList
       source={source}

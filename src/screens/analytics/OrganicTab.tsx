@@ -7,8 +7,7 @@ import ShareBar from '../../components/charts/ShareBar';
 import FittedFigure from '../../components/FittedFigure';
 import SurfaceCard from '../../components/SurfaceCard';
 import ThemedText from '../../components/ThemedText';
-import { useAnalyticsSummary, type AnalyticsGroup } from '../../hooks/useAnalyticsSummary';
-import { usePeriod } from '../../hooks/usePeriod';
+import type { AnalyticsGroup, AnalyticsSummary } from '../../hooks/useAnalyticsSummary';
 import { formatDayRange } from '../../i18n/dates';
 import { formatMinorAmount, formatRatio } from '../../i18n/figures';
 import { joinChannelNames } from '../../i18n/names';
@@ -67,8 +66,7 @@ function OrganicCard({ group: { currency, items: channels } }: { group: Analytic
   );
 }
 
-export default function OrganicTab() {
-  const source = useAnalyticsSummary(usePeriod());
+export default function OrganicTab({ source }: { source: AnalyticsSummary }) {
   return (
     <AnalyticsList
       source={source}

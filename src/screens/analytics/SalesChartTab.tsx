@@ -1,12 +1,10 @@
-import { useAnalyticsSummary } from '../../hooks/useAnalyticsSummary';
-import { usePeriod } from '../../hooks/usePeriod';
+import type { AnalyticsSummary } from '../../hooks/useAnalyticsSummary';
 import { useAnalyticsViewStore } from '../../stores/analyticsViewStore';
 import AnalyticsList from './AnalyticsList';
 import ChartToggles from './ChartToggles';
 import SalesChartCard from './SalesChartCard';
 
-export default function SalesChartTab() {
-  const source = useAnalyticsSummary(usePeriod());
+export default function SalesChartTab({ source }: { source: AnalyticsSummary }) {
   const granularity = useAnalyticsViewStore((state) => state.granularity);
   return (
     <AnalyticsList
