@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { textStyles, type ColorName, type TextVariant } from '../theme';
 import { estimateWidthEm } from './figureWidth';
 import ThemedText from './ThemedText';
@@ -9,6 +9,8 @@ export type FittedFigureProps = {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'right';
+  /** A width that the parent guarantees. */
+  minWidth?: number;
   testID?: string;
 };
 
@@ -21,19 +23,30 @@ export default function FittedFigure({
   variant = 'strong',
   color = 'amount',
   align = 'left',
+  minWidth = 0,
   testID,
 }: FittedFigureProps) {
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const preferredSize = textStyles[variant].fontSize * PixelRatio.getFontScale();
-  const fontSize = Math.min(preferredSize, Math.floor(availableWidth / estimateWidthEm(value)));
+  const widthEm = estimateWidthEm(value);
+  // A measurement costs a layout event and a second render, for each figure of a list.
+  const canOverflow = preferredSize * widthEm > minWidth;
+  const fontSize = Math.min(preferredSize, Math.floor(availableWidth / widthEm));
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    // A covered screen reports a width of zero.
+    setAvailableWidth(nativeEvent.layout.width || Infinity);
+  }
+
   return (
     <ThemedText
+      // A handler that is added later gets no event until the layout changes, so this remounts.
+      key={String(canOverflow)}
       variant={variant}
       color={color}
       testID={testID}
       allowFontScaling={false}
-      // A covered screen reports a width of zero.
-      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || Infinity)}
+      onLayout={canOverflow ? handleLayout : undefined}
       style={[styles.figure, { fontSize, textAlign: align }]}
     >
       {value}

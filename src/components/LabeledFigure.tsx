@@ -6,7 +6,7 @@ import { getReadableWidth } from './figureWidth';
 import FittedFigure, { type FittedFigureProps } from './FittedFigure';
 import ThemedText from './ThemedText';
 
-type LabeledFigureProps = FittedFigureProps & {
+export type LabeledFigureProps = FittedFigureProps & {
   label: string;
   /** Replaces `label` for screen readers, where the visible label relies on its context. */
   accessibilityLabel?: string;

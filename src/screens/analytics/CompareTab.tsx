@@ -1,31 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { compareChannels, type ComparedChannel } from '../../../core/analytics/comparison';
 import ChannelHeader from '../../components/ChannelHeader';
 import ShareBar from '../../components/charts/ShareBar';
-import LabeledFigure from '../../components/LabeledFigure';
+import FigureColumn from '../../components/FigureColumn';
+import FigureRow from '../../components/FigureRow';
 import SurfaceCard from '../../components/SurfaceCard';
 import type { AnalyticsSummary } from '../../hooks/useAnalyticsSummary';
 import { formatMinorAmount, formatCount, formatRatio } from '../../i18n/figures';
 import { joinChannelNames } from '../../i18n/names';
 import AnalyticsList from './AnalyticsList';
 import CardNote from './CardNote';
-import { useCardStyles } from './cardStyles';
 import PeriodNote from './PeriodNote';
 import SalesGapNotes from './SalesGapNotes';
 
+// With the two counts, this fills a 320-point screen.
+const SALES_MIN_WIDTH = 112;
+
 function CompareCard({ item }: { item: ComparedChannel }) {
   const { t } = useTranslation();
-  const styles = useCardStyles();
   const { countryCode, currency } = item.channel.marketplace;
   const figures = [
     {
       name: 'sales',
       value: formatMinorAmount(item.salesMinor, currency),
-      style: styles.wideColumn,
+      minWidth: SALES_MIN_WIDTH,
     },
-    { name: 'orders', value: formatCount(item.orderCount), style: styles.column },
-    { name: 'units', value: formatCount(item.unitCount), style: styles.column },
+    { name: 'orders', value: formatCount(item.orderCount), align: 'right' },
+    { name: 'units', value: formatCount(item.unitCount), align: 'right' },
   ] as const;
 
   return (
@@ -38,18 +39,17 @@ function CompareCard({ item }: { item: ComparedChannel }) {
         )}
       </ChannelHeader>
       <ShareBar share={item.orderShare} />
-      <View style={styles.columns}>
+      <FigureRow>
         {figures.map(({ name, ...figureProps }) => (
-          <LabeledFigure
+          <FigureColumn
             key={name}
             label={t(`dashboard.${name}`)}
             variant="heading"
-            align={name === 'sales' ? 'left' : 'right'}
             testID={`compare-${name}`}
             {...figureProps}
           />
         ))}
-      </View>
+      </FigureRow>
     </SurfaceCard>
   );
 }

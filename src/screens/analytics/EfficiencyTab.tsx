@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calculateEfficiency, sumChannelAds } from '../../../core/analytics/adAnalytics';
 import ChannelHeader from '../../components/ChannelHeader';
-import LabeledFigure from '../../components/LabeledFigure';
+import FigureColumn from '../../components/FigureColumn';
+import FigureRow from '../../components/FigureRow';
 import SurfaceCard from '../../components/SurfaceCard';
 import ToneTag from '../../components/ToneTag';
 import type { AnalyticsChannel, AnalyticsSummary } from '../../hooks/useAnalyticsSummary';
@@ -34,18 +35,17 @@ function EfficiencyCard({ item }: { item: AnalyticsChannel }) {
   };
 
   const renderRow = (names: (keyof typeof values)[], variant: TextVariant) => (
-    <View style={styles.columns}>
+    <FigureRow>
       {names.map((name) => (
-        <LabeledFigure
+        <FigureColumn
           key={name}
           label={t(`analytics.efficiency.${name}`)}
           value={values[name]}
           variant={variant}
           testID={`efficiency-${name}`}
-          style={styles.column}
         />
       ))}
-    </View>
+    </FigureRow>
   );
 
   return (

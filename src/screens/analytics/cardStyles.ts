@@ -15,5 +15,4 @@ export const useCardStyles = defineStyles((palette) => ({
   },
   columns: { flexDirection: 'row', gap: gaps.large },
   column: { flex: 1, gap: 2, justifyContent: 'space-between' },
-  wideColumn: { flex: 2, gap: 2, justifyContent: 'space-between' },
 }));

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getVisibleOutcome } from '../../../core/campaignItems';
 import type { CampaignItem } from '../../../core/campaignPlan';
+import FigureColumn from '../../components/FigureColumn';
+import FigureRow from '../../components/FigureRow';
 import Glyph from '../../components/Glyph';
-import LabeledFigure from '../../components/LabeledFigure';
 import Tappable from '../../components/Tappable';
 import ThemedText from '../../components/ThemedText';
 import ToneTag from '../../components/ToneTag';
@@ -13,6 +14,8 @@ import { defineStyles, gaps, radii } from '../../theme';
 import CampaignIdentity from './CampaignIdentity';
 import { formatBidRange } from './campaignText';
 import OutcomeNote from './OutcomeNote';
+
+const BID_RANGE_MIN_WIDTH = 100;
 
 const STATE_TONES = { enabled: 'success', paused: 'warning', archived: 'neutral' } as const;
 
@@ -41,16 +44,15 @@ const CampaignDetails = memo(function CampaignDetails({ item }: { item: Campaign
         }
       />
       {state !== 'archived' && (
-        <View style={styles.figures}>
-          <LabeledFigure
+        <FigureRow>
+          <FigureColumn
             variant="strong"
             color="amount"
             label={t(budget?.isDaily === false ? 'campaigns.totalBudget' : 'campaigns.dailyBudget')}
             value={formatMinorAmount(budget?.amountMinor ?? null, currency)}
             testID="campaign-budget"
-            style={styles.budget}
           />
-          <LabeledFigure
+          <FigureColumn
             variant="strong"
             color={defaultBids ? 'amount' : 'textMuted'}
             label={t(isPerClick ? 'campaigns.defaultBid' : 'campaigns.defaultViewBid')}
@@ -58,9 +60,9 @@ const CampaignDetails = memo(function CampaignDetails({ item }: { item: Campaign
               defaultBids ? formatBidRange(defaultBids, currency) : t('campaigns.noDefaultBid')
             }
             testID="campaign-bid"
-            style={styles.bid}
+            minWidth={BID_RANGE_MIN_WIDTH}
           />
-        </View>
+        </FigureRow>
       )}
       {item.lockReason && (
         <ThemedText variant="caption" color="textMuted">
@@ -115,7 +117,4 @@ const useStyles = defineStyles((palette) => ({
   selectedRow: { borderColor: palette.primary, backgroundColor: palette.infoFill },
   lockedRow: { backgroundColor: palette.inset },
   details: { flex: 1, gap: gaps.medium },
-  figures: { flexDirection: 'row', gap: gaps.medium },
-  budget: { flex: 2 },
-  bid: { flex: 3 },
 }));

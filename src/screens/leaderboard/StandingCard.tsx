@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Standing } from '../../../core/contracts/leaderboard';
-import LabeledFigure from '../../components/LabeledFigure';
+import FigureColumn from '../../components/FigureColumn';
+import FigureRow from '../../components/FigureRow';
 import ThemedText from '../../components/ThemedText';
 import { formatCount, formatRatio } from '../../i18n/figures';
 import { defineStyles, gaps, radii } from '../../theme';
@@ -27,9 +28,9 @@ export default function StandingCard({ standing }: { standing: Standing }) {
           {entry.handle}
         </ThemedText>
       </View>
-      <View style={styles.figures}>
+      <FigureRow style={styles.figures}>
         {figures.map(({ name, value }) => (
-          <LabeledFigure
+          <FigureColumn
             key={name}
             label={t(`leaderboard.${name}`)}
             value={value}
@@ -37,10 +38,9 @@ export default function StandingCard({ standing }: { standing: Standing }) {
             color="onFill"
             labelColor="headlineMuted"
             testID={`leaderboard-${name}`}
-            style={styles.figure}
           />
         ))}
-      </View>
+      </FigureRow>
       <ThemedText variant="label" color="onFill">
         {memberCount === 1
           ? t('leaderboard.onlyMember')
@@ -64,11 +64,8 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.headline,
   },
   figures: {
-    flexDirection: 'row',
-    gap: gaps.large,
     paddingTop: gaps.medium,
     borderTopWidth: 1,
     borderColor: palette.headlineRule,
   },
-  figure: { flex: 1 },
 }));

@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { calculateAcos } from '../../../core/metrics';
 import type { SpendRow } from '../../../core/productRanking';
-import LabeledFigure from '../../components/LabeledFigure';
+import FigureColumn from '../../components/FigureColumn';
+import FigureRow from '../../components/FigureRow';
 import SurfaceCard from '../../components/SurfaceCard';
 import { formatMinorAmount, formatRatio } from '../../i18n/figures';
 import { getChannelName } from '../../i18n/names';
 import { gaps, radii } from '../../theme';
 import PicturedTitle from './PicturedTitle';
 import ProductIdentity from './ProductIdentity';
+
+// With the ratio, two of these fill a 320-point screen.
+const AMOUNT_MIN_WIDTH = 90;
 
 export default function SpendRowCard({ channel, asin, spendMinor, adSalesMinor }: SpendRow) {
   const { t } = useTranslation();
@@ -25,36 +29,32 @@ export default function SpendRowCard({ channel, asin, spendMinor, adSalesMinor }
       ) : (
         <ProductIdentity channel={channel} asin={asin} subtitle={name} />
       )}
-      <View style={styles.figures}>
-        <LabeledFigure
+      <FigureRow>
+        <FigureColumn
           label={t('products.spend')}
           value={formatMinorAmount(spendMinor, currency)}
-          style={styles.amount}
+          minWidth={AMOUNT_MIN_WIDTH}
           testID="row-spend"
         />
-        <LabeledFigure
+        <FigureColumn
           label={t('products.adSales')}
           value={formatMinorAmount(adSalesMinor, currency)}
           color="text"
-          style={styles.amount}
+          minWidth={AMOUNT_MIN_WIDTH}
           testID="row-sales"
         />
-        <LabeledFigure
+        <FigureColumn
           label={t('products.acos')}
           value={formatRatio(calculateAcos(spendMinor, adSalesMinor))}
           color="text"
           align="right"
-          style={styles.ratio}
           testID="row-acos"
         />
-      </View>
+      </FigureRow>
     </SurfaceCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: gaps.large, borderRadius: radii.row },
-  figures: { flexDirection: 'row', gap: gaps.small },
-  amount: { flex: 5 },
-  ratio: { flex: 3 },
 });

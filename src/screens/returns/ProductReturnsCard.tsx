@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { calculateReturnRate } from '../../../core/metrics';
 import type { ProductReturns } from '../../../core/returns/returnRates';
-import LabeledFigure from '../../components/LabeledFigure';
+import FigureColumn from '../../components/FigureColumn';
+import FigureRow from '../../components/FigureRow';
 import SurfaceCard from '../../components/SurfaceCard';
 import { formatCount, formatRatio } from '../../i18n/figures';
 import { gaps, radii } from '../../theme';
@@ -16,38 +17,33 @@ export default function ProductReturnsCard({ product, reportTitle }: ProductRetu
   return (
     <SurfaceCard testID="returns-row" style={styles.card}>
       <ProductIdentity channel={channel} asin={asin} reportTitle={reportTitle} />
-      <View style={styles.figures}>
-        <LabeledFigure
+      <FigureRow>
+        <FigureColumn
           label={t('returns.returned')}
           accessibilityLabel={t('returns.unitsReturned')}
           value={formatCount(unitsReturned)}
           variant="heading"
           color="text"
-          style={styles.figure}
         />
-        <LabeledFigure
+        <FigureColumn
           label={t('returns.sold')}
           accessibilityLabel={t('returns.unitsSold')}
           value={formatCount(unitsSold)}
           variant="heading"
           color="text"
-          style={styles.figure}
         />
-        <LabeledFigure
+        <FigureColumn
           label={t('returns.rate')}
           value={formatRatio(calculateReturnRate(unitsReturned, unitsSold))}
           variant="action"
           align="right"
           testID={`return-rate-${asin}`}
-          style={styles.figure}
         />
-      </View>
+      </FigureRow>
     </SurfaceCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { marginTop: gaps.medium, padding: gaps.large, borderRadius: radii.row },
-  figures: { flexDirection: 'row', gap: gaps.small },
-  figure: { flex: 1 },
 });
