@@ -89,3 +89,8 @@ export function planUnitReports(
     return { report, minRequestedAtMs };
   });
 }
+
+/** How many reports `scope` takes when nothing is stored. */
+export function countReports(scope: ReturnsScope): number {
+  return listNeededReports(scope, new Map(), 0).length;
+}

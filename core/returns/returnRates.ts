@@ -9,7 +9,12 @@ import {
   type DayRange,
 } from '../days';
 import { findMinimum } from '../lists';
-import { listMissingRanges, type BlocksBySeries, type ReturnsScope } from './returnsScope';
+import {
+  listMissingRanges,
+  type BlocksBySeries,
+  type ReturnsScope,
+  type UnitSeries,
+} from './returnsScope';
 import { isMonthlyBlock, sumBlocks, type UnitBlock } from './unitBlocks';
 import { getReportableRange } from './unitReports';
 
@@ -34,6 +39,8 @@ export type AccountReturns = {
   products: ProductReturns[];
 };
 
+type CountedSeries = UnitSeries & { blocks: UnitBlock[] };
+
 /** The required days that some series lacks, sorted by `start`. The ranges can overlap. */
 function listUnknownRanges(scope: ReturnsScope, blocksBySeries: BlocksBySeries): DayRange[] {
   return scope.series
@@ -54,6 +61,37 @@ function findCoveredRange(knownRanges: DayRange[], blocks: UnitBlock[]): DayRang
   return start <= end ? { start, end } : null;
 }
 
+function sumSoldUnits(orderSeries: CountedSeries[]): ProductReturns[] {
+  const totalsByAsin = new Map<string, ProductReturns>();
+  for (const { channel, blocks } of orderSeries) {
+    for (const { products } of blocks) {
+      for (const product of products) {
+        // Destructuring would create an iterator for each of tens of thousands of entries.
+        const asin = product[0];
+        const unitsSold = product[1];
+        const total = totalsByAsin.get(asin);
+        if (total) total.unitsSold += unitsSold;
+        else totalsByAsin.set(asin, { asin, channel, unitsSold, unitsReturned: 0 });
+      }
+    }
+  }
+  return [...totalsByAsin.values()];
+}
+
+function sumReturnedUnits(returnSeries: CountedSeries[]): ProductReturns[] {
+  const products: ProductReturns[] = [];
+  const seenFingerprints = new Set<string>();
+  for (const { channel, blocks } of returnSeries) {
+    for (const [asin, unitsReturned, fingerprint] of sumBlocks(blocks)) {
+      // The same returns come again if Amazon ignores a report's marketplace filter.
+      if (fingerprint && seenFingerprints.has(fingerprint)) continue;
+      if (fingerprint) seenFingerprints.add(fingerprint);
+      products.push({ asin, channel, unitsSold: 0, unitsReturned });
+    }
+  }
+  return products;
+}
+
 /** Counts units sold and returned over the same days, so that a partial import skews no rate. */
 export function summarizeReturns(
   scope: ReturnsScope,
@@ -63,36 +101,28 @@ export function summarizeReturns(
   const allBlocks = [...blocksBySeries.values()].flat();
   const coveredRange = findCoveredRange(subtractRanges(scope.range, unknownRanges), allBlocks);
 
-  const soldProducts: ProductReturns[] = [];
-  const returnedProducts: ProductReturns[] = [];
-  const seenFingerprints = new Set<string>();
-  const requestTimesMs: number[] = [];
-  for (const { key, source, channel, range: seriesRange } of scope.series) {
-    const range = coveredRange && intersectRanges(coveredRange, seriesRange);
-    const blocks = (blocksBySeries.get(key) ?? []).filter(
+  const countedSeries = scope.series.map((series): CountedSeries => {
+    const range = coveredRange && intersectRanges(coveredRange, series.range);
+    const blocks = (blocksBySeries.get(series.key) ?? []).filter(
       ({ start, end }) => range && start >= range.start && end <= range.end,
     );
-    requestTimesMs.push(...blocks.slice(-1).map((block) => block.requestedAtMs));
-
-    for (const [asin, unitCount, fingerprint] of sumBlocks(blocks)) {
-      // The same returns come again if Amazon ignores a report's marketplace filter.
-      if (fingerprint && seenFingerprints.has(fingerprint)) continue;
-      if (fingerprint) seenFingerprints.add(fingerprint);
-      if (source === 'orders')
-        soldProducts.push({ asin, channel, unitsSold: unitCount, unitsReturned: 0 });
-      else returnedProducts.push({ asin, channel, unitsSold: 0, unitsReturned: unitCount });
-    }
-  }
+    return { ...series, blocks };
+  });
 
   const firstReportableDay = getReportableRange(scope.today).start;
   return {
     coveredRange,
     firstMissingDay: findFirstDayFrom(unknownRanges, firstReportableDay),
-    requestedAtMs: findMinimum(requestTimesMs),
+    requestedAtMs: findMinimum(
+      countedSeries.map(({ blocks }) => blocks.at(-1)?.requestedAtMs ?? null),
+    ),
     lacksFbaReport: allBlocks.some(
       ({ start, isUnconfirmed }) => isUnconfirmed && start >= firstReportableDay,
     ),
-    products: [...soldProducts, ...returnedProducts],
+    products: [
+      ...sumSoldUnits(countedSeries.filter(({ source }) => source === 'orders')),
+      ...sumReturnedUnits(countedSeries.filter(({ source }) => source !== 'orders')),
+    ],
   };
 }
 

@@ -17,9 +17,7 @@ import { useResultData } from './useStoredValues';
 
 export type AccountReturnsView = AccountReturns & {
   scope: ReturnsScope;
-  /** How many reports the period takes. */
-  reportCount: number;
-  /** How many of those are missing or stale. */
+  /** How many of the period's reports are missing or stale. */
   neededReportCount: number;
 };
 
@@ -46,7 +44,6 @@ export function useStoredReturns(period: Period) {
       return {
         ...summarizeReturns(scope, blocksBySeries),
         scope,
-        reportCount: listNeededReports(scope, new Map(), nowMs).length,
         neededReportCount: listNeededReports(scope, blocksBySeries, nowMs).length,
       };
     });

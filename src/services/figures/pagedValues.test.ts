@@ -19,6 +19,23 @@ test('a value past the size limit reads back whole', async () => {
   expect(await readPagedValues(['key'], z.string())).toEqual([LARGE_VALUE]);
 });
 
+test('values of different page counts are read together', async () => {
+  const otherValue = 'x'.repeat(300_000);
+  await writeStoredValues(
+    await splitIntoPages([
+      ['short', 'text'],
+      ['other', otherValue],
+    ]),
+  );
+
+  expect(await readPagedValues(['key', 'missing', 'short', 'other'], z.string())).toEqual([
+    LARGE_VALUE,
+    null,
+    'text',
+    otherValue,
+  ]);
+});
+
 test('a value that lacks a page reads as null', async () => {
   storedValues.delete('key:1');
 

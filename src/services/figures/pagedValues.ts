@@ -26,18 +26,17 @@ export async function readPagedValues<Value>(
   schema: z.ZodType<Value>,
 ): Promise<(Value | null)[]> {
   const firstPages = await readFirstPages(keys);
-  return Promise.all(
-    keys.map(async (key, index) => {
-      const firstPage = firstPages[index];
-      if (!firstPage) return null;
-      const laterKeys = Array.from({ length: firstPage.pageCount - 1 }, (_, laterIndex) =>
-        getPageKey(key, laterIndex + 1),
-      );
-      const pages = [firstPage, ...(await readStoredValues(laterKeys, pageSchema))];
-      if (pages.includes(null)) return null;
-      return parseStoredValue(pages.map((page) => page?.json).join(''), schema);
-    }),
+  const laterKeyLists = keys.map((key, index) =>
+    Array.from({ length: (firstPages[index]?.pageCount ?? 1) - 1 }, (_, laterIndex) =>
+      getPageKey(key, laterIndex + 1),
+    ),
   );
+  const laterPages = await readStoredValues(laterKeyLists.flat(), pageSchema);
+  return laterKeyLists.map((laterKeys, index) => {
+    const pages = [firstPages[index], ...laterPages.splice(0, laterKeys.length)];
+    if (pages.includes(null)) return null;
+    return parseStoredValue(pages.map((page) => page?.json).join(''), schema);
+  });
 }
 
 export async function readPagedValue<Value>(

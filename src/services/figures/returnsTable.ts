@@ -94,9 +94,12 @@ export function getReturnsQueryOptions({ sellerId, series, range }: ReturnsScope
   const seriesKeys = series.map(({ key }) => key);
   return getStoredQueryOptions(
     [sellerId, TABLE_NAME, getMonthKey(range.start), getMonthKey(range.end), ...seriesKeys],
-    async (): Promise<StoredReturns> => ({
-      blocksBySeries: await readUnitBlocks(sellerId, seriesKeys, range),
-      titles: await readTitles(sellerId),
-    }),
+    async (): Promise<StoredReturns> => {
+      const [blocksBySeries, titles] = await Promise.all([
+        readUnitBlocks(sellerId, seriesKeys, range),
+        readTitles(sellerId),
+      ]);
+      return { blocksBySeries, titles };
+    },
   );
 }

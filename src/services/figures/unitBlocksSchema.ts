@@ -21,7 +21,7 @@ function isUnitBlock(value: Partial<UnitBlock> | null): boolean {
     Array.isArray(value?.products) &&
     value.products.every(isProductUnits) &&
     isDay(value.start) &&
-    isDay(value.end) &&
+    (value.end === value.start || isDay(value.end)) &&
     Number.isSafeInteger(value.requestedAtMs)
   );
 }
