@@ -48,6 +48,18 @@ test.for([
   expect(await retrieveAdsReport(connection, 'r1')).toMatchObject({ status });
 });
 
+test('a profile without an advertiser account is reported as a failed report', async ({
+  stack,
+  phone,
+  ads,
+}) => {
+  await ads.connect();
+  await forceJsonReply(stack, 'query/advertiserAccounts', { advertiserAccounts: [] });
+  await phone.connectAds(SELLER_ID);
+
+  expect(await ads.syncReports()).toMatchObject({ hasFailedReport: true, nextCheckInMs: null });
+});
+
 test('an incomplete report leaves its days unknown, and says that it failed', async ({
   stack,
   ads,

@@ -29,7 +29,7 @@ export const ads = {
     products: 'Importing products: {{percent}}. You can close the app.',
   },
   delayed: 'Amazon is not taking ad report requests right now. Soldbell keeps trying.',
-  reportFailed: 'Amazon could not produce an ad report. Soldbell asks again in an hour.',
+  reportFailed: 'Amazon could not produce an ad report. Soldbell will ask again.',
   syncFailedWithSales: 'Some ad figures were not updated either.',
   syncFailed: 'Some ad figures were not updated. {{reason}}',
 };

@@ -81,9 +81,12 @@ export async function requestAdReports(
   caller: AccountCaller,
   request: Request,
 ): Promise<ResponseOf<'requestAdReports'>> {
-  const queues = listAdsQueues(await requireAdsAccess(context, caller));
+  const access = await requireAdsAccess(context, caller);
+  const lacksAdvertiserAccount = access.profiles.some(
+    ({ advertiserAccountId }) => !advertiserAccountId,
+  );
   const results = await Promise.all(
-    queues.map((queue) => advanceAdsQueue(context, queue, request)),
+    listAdsQueues(access).map((queue) => advanceAdsQueue(context, queue, request)),
   );
   const states = results.filter((state) => state !== null);
   const pendingStates = states.filter(({ isPending }) => isPending);
@@ -94,7 +97,8 @@ export async function requestAdReports(
     readyReportIds: states.flatMap(({ readyReportIds }) => readyReportIds),
     importPercent: findMinimum(states.map(({ importPercent }) => importPercent)),
     isDelayed: pendingStates.some(({ isDelayed }) => isDelayed),
-    hasFailedReport: states.some(({ hasFailedReport }) => hasFailedReport),
+    hasFailedReport:
+      lacksAdvertiserAccount || states.some(({ hasFailedReport }) => hasFailedReport),
     nextCheckInMs: findMinimum(delaysMs),
   };
 }
