@@ -33,7 +33,10 @@ function useCampaignSync(channels: Channel[]) {
     return error ? getErrorCode(error) : sync?.data?.[key];
   }
 
-  return { findErrorCode, isSyncing: syncs.some(({ isFetching }) => isFetching) };
+  // After a failed attempt a banner explains the state, while the retries go on.
+  const isSyncing =
+    isOnline && syncs.some(({ isFetching, failureCount }) => isFetching && !failureCount);
+  return { findErrorCode, isSyncing };
 }
 
 /** The stored campaigns of every account with ads connected, which it also syncs. */

@@ -63,6 +63,8 @@ test('the list is readable after an offline launch', async ({ app, page }) => {
   await expect(page.getByTestId('campaign-row')).toHaveCount(5);
   await expect(getCampaignRow(page, 'Skillet, top')).toContainText('€0.40 – €11.35');
   await expect(page.getByTestId('banner-stale')).toContainText('Last updated');
+  // Not retried, since the count must appear with the banner and not after the sync's last attempt.
+  expect(await page.getByText('5 campaigns').isVisible()).toBe(true);
 });
 
 test('privacy mode masks names in the list and the review, and offers no search', async ({
