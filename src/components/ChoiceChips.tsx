@@ -1,18 +1,7 @@
 import { ScrollView } from 'react-native';
 import { defineStyles, gaps, radii } from '../theme';
-import type { GlyphName } from './Glyph';
-import Tappable from './Tappable';
-import ThemedText from './ThemedText';
+import ChoiceButton, { type SingleChoiceProps } from './ChoiceButton';
 import { useChoiceScroll } from './useChoiceScroll';
-
-export type Choice<Value> = { value: Value; label: string; icon?: GlyphName; testID?: string };
-
-export type SingleChoiceProps<Value> = {
-  accessibilityLabel: string;
-  choices: Choice<Value>[];
-  selectedValue: Value;
-  onSelect: (value: Value) => void;
-};
 
 /** A single-choice row that scrolls sideways, through the padding of its page. */
 export default function ChoiceChips<Value extends string>({
@@ -34,20 +23,16 @@ export default function ChoiceChips<Value extends string>({
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {choices.map(({ value, label, testID }) => (
-        <Tappable
-          key={value}
-          role="radio"
-          aria-checked={value === selectedValue}
-          testID={testID}
-          onPress={() => onSelect(value)}
-          onLayout={(event) => handleChoiceLayout(value, event)}
-          style={[styles.chip, value === selectedValue && styles.selectedChip]}
-        >
-          <ThemedText variant="label" color={value === selectedValue ? 'primary' : 'textMuted'}>
-            {label}
-          </ThemedText>
-        </Tappable>
+      {choices.map((choice) => (
+        <ChoiceButton
+          key={choice.value}
+          choice={choice}
+          isSelected={choice.value === selectedValue}
+          onPress={() => onSelect(choice.value)}
+          onLayout={(event) => handleChoiceLayout(choice.value, event)}
+          style={styles.chip}
+          selectedStyle={styles.selectedChip}
+        />
       ))}
     </ScrollView>
   );

@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 import { defineStyles, gaps, radii } from '../theme';
-import type { SingleChoiceProps } from './ChoiceChips';
-import Tappable from './Tappable';
-import ThemedText from './ThemedText';
+import ChoiceButton, { type SingleChoiceProps } from './ChoiceButton';
 
 /** Two or three joined choices that share the width of their row. */
 export default function SegmentedToggle<Value extends string>({
@@ -14,18 +12,15 @@ export default function SegmentedToggle<Value extends string>({
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
-      {choices.map(({ value, label }) => (
-        <Tappable
-          key={value}
-          role="radio"
-          aria-checked={value === selectedValue}
-          onPress={() => onSelect(value)}
-          style={[styles.segment, value === selectedValue && styles.selectedSegment]}
-        >
-          <ThemedText variant="label" color={value === selectedValue ? 'primary' : 'textMuted'}>
-            {label}
-          </ThemedText>
-        </Tappable>
+      {choices.map((choice) => (
+        <ChoiceButton
+          key={choice.value}
+          choice={choice}
+          isSelected={choice.value === selectedValue}
+          onPress={() => onSelect(choice.value)}
+          style={styles.segment}
+          selectedStyle={styles.selectedSegment}
+        />
       ))}
     </View>
   );

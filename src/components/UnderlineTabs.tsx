@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { defineStyles, gaps } from '../theme';
-import type { SingleChoiceProps } from './ChoiceChips';
-import Glyph from './Glyph';
+import ChoiceButton, { type SingleChoiceProps } from './ChoiceButton';
 import ScrollEdgeHint from './ScrollEdgeHint';
-import Tappable from './Tappable';
-import ThemedText from './ThemedText';
 import { useChoiceScroll } from './useChoiceScroll';
 
 // An overflow up to this width hides only padding.
@@ -38,26 +35,18 @@ export default function UnderlineTabs<Value extends string>({
         onContentSizeChange={(width) => setContentWidth(width)}
         contentContainerStyle={styles.content}
       >
-        {choices.map(({ value, label, icon, testID }) => {
-          const isSelected = value === selectedValue;
-          const color = isSelected ? 'primary' : 'textMuted';
-          return (
-            <Tappable
-              key={value}
-              role="radio"
-              aria-checked={isSelected}
-              testID={testID}
-              onPress={() => onSelect(value)}
-              onLayout={(event) => handleChoiceLayout(value, event)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              {icon && <Glyph name={icon} size={14} color={color} />}
-              <ThemedText variant="strong" color={color}>
-                {label}
-              </ThemedText>
-            </Tappable>
-          );
-        })}
+        {choices.map((choice) => (
+          <ChoiceButton
+            key={choice.value}
+            choice={choice}
+            isSelected={choice.value === selectedValue}
+            onPress={() => onSelect(choice.value)}
+            onLayout={(event) => handleChoiceLayout(choice.value, event)}
+            variant="strong"
+            style={styles.tab}
+            selectedStyle={styles.selectedTab}
+          />
+        ))}
       </ScrollView>
       {scrollOffset > OVERFLOW_TOLERANCE && <ScrollEdgeHint edge="left" />}
       {contentWidth - rowWidth - scrollOffset > OVERFLOW_TOLERANCE && (

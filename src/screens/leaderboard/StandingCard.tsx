@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import type { Standing } from '../../../core/contracts/leaderboard';
 import FigureColumn from '../../components/FigureColumn';
 import FigureRow from '../../components/FigureRow';
+import HeroCard from '../../components/HeroCard';
 import ThemedText from '../../components/ThemedText';
 import { formatCount, formatRatio } from '../../i18n/figures';
-import { defineStyles, gaps, radii } from '../../theme';
+import { defineStyles, gaps } from '../../theme';
 import { formatScore } from './formatScore';
 
 export default function StandingCard({ standing }: { standing: Standing }) {
@@ -19,7 +20,7 @@ export default function StandingCard({ standing }: { standing: Standing }) {
   ] as const;
 
   return (
-    <View style={styles.card}>
+    <HeroCard>
       <View>
         <ThemedText role="heading" variant="overline" color="headlineAccent">
           {month}
@@ -52,17 +53,11 @@ export default function StandingCard({ standing }: { standing: Standing }) {
       <ThemedText variant="caption" color="headlineMuted">
         {t('leaderboard.ownBucket', { bucket })}
       </ThemedText>
-    </View>
+    </HeroCard>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
-  card: {
-    gap: gaps.medium,
-    padding: gaps.page,
-    borderRadius: radii.headline,
-    backgroundColor: palette.headline,
-  },
   figures: {
     paddingTop: gaps.medium,
     borderTopWidth: 1,

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Glyph from '../../components/Glyph';
+import HeroCard from '../../components/HeroCard';
 import ThemedText from '../../components/ThemedText';
-import { defineStyles, gaps, radii } from '../../theme';
+import { defineStyles, gaps } from '../../theme';
 
 const FEATURES = [
   { name: 'campaigns', icon: 'bullhorn-outline' },
@@ -16,7 +17,7 @@ export default function ProFeatures() {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.card}>
+    <HeroCard>
       <ThemedText role="heading" variant="title" color="onFill">
         {t('paywall.pitch')}
       </ThemedText>
@@ -34,17 +35,11 @@ export default function ProFeatures() {
       <ThemedText variant="caption" color="headlineMuted" style={styles.footnote}>
         {t('paywall.staysFree')}
       </ThemedText>
-    </View>
+    </HeroCard>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
-  card: {
-    gap: gaps.medium,
-    padding: gaps.page,
-    borderRadius: radii.headline,
-    backgroundColor: palette.headline,
-  },
   feature: { flexDirection: 'row', alignItems: 'center', gap: gaps.large },
   texts: { flex: 1, gap: 2 },
   footnote: { paddingTop: gaps.large, borderTopWidth: 1, borderColor: palette.headlineRule },
