@@ -74,6 +74,19 @@ test('Monthly reads 13 months from the phone after an offline launch', async ({ 
   await expect(page.getByTestId('banner-stale')).toContainText('Last updated');
 });
 
+test('Monthly ignores the period, and the next tab follows it again', async ({ app, page }) => {
+  await app.signIn(europe);
+  await app.selectPeriod('allTime');
+
+  const card = (await openTab(page, 'monthly'))('GBP');
+  await expect(card.getByTestId('card-total')).toHaveText('£2,928.42');
+  await page.getByTestId('analytics-sales').click();
+
+  await expect(page.getByTestId('sales-card-GBP').getByTestId('card-total')).toHaveText(
+    formatExpectedAmount(europe.expected.allTime.sales.GBP, 'GBP'),
+  );
+});
+
 test('Growth compares with the period before, where that is known', async ({ app, page }) => {
   await app.signIn(europe);
   const card = (await openTab(page, 'growth'))('GBP');
