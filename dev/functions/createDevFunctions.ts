@@ -1,6 +1,7 @@
 import { posix } from 'node:path';
 import { onRequest } from 'firebase-functions/https';
 import pLimit from 'p-limit';
+import pRetry from 'p-retry';
 import type { BackendContext } from '../../backend/src/context';
 import { createFunctions } from '../../backend/src/createFunctions';
 import { pollAccount } from '../../backend/src/services/polling/pollAccount';
@@ -9,6 +10,12 @@ import { PORTS, type DevAddresses } from '../addresses';
 
 const MAX_CONCURRENT_POLLS = 20;
 
+async function clearFirestore(projectId: string): Promise<void> {
+  const documentsUrl = `http://127.0.0.1:${PORTS.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
+  const response = await fetch(documentsUrl, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`clearing Firestore returned HTTP ${response.status}`);
+}
+
 async function clearEmulatorData(
   { firestore, auth }: BackendContext,
   projectId: string,
@@ -16,9 +23,8 @@ async function clearEmulatorData(
   // The Auth emulator is shared, so only this project's users are deleted.
   const userReferences = await firestore.collection('users').listDocuments();
   if (userReferences.length > 0) await auth.deleteUsers(userReferences.map(({ id }) => id));
-  const documentsUrl = `http://127.0.0.1:${PORTS.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-  const response = await fetch(documentsUrl, { method: 'DELETE' });
-  if (!response.ok) throw new Error(`clearing Firestore returned HTTP ${response.status}`);
+  // The emulator aborts this when a function that is still running holds a lock.
+  await pRetry(() => clearFirestore(projectId), { retries: 3, minTimeout: 0 });
 }
 
 /** Runs one tick without job documents, and resolves when all of its polls have ended. */
