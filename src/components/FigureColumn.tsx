@@ -1,5 +1,4 @@
-import { PixelRatio } from 'react-native';
-import { MAX_FONT_SCALE } from '../theme';
+import { getTextScale } from '../theme';
 import LabeledFigure, { type LabeledFigureProps } from './LabeledFigure';
 
 // Fits "Conversion", the longest word of any column's label.
@@ -8,12 +7,16 @@ const DEFAULT_MIN_WIDTH = 66;
 /** One figure of a `FigureRow`. `minWidth` follows the text size, and sets its share of the row. */
 export default function FigureColumn({
   minWidth = DEFAULT_MIN_WIDTH,
+  align,
   ...figureProps
 }: Omit<LabeledFigureProps, 'layout' | 'style'>) {
-  const scaledMinWidth = minWidth * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+  const textScale = getTextScale();
+  const scaledMinWidth = minWidth * textScale;
   return (
     <LabeledFigure
       {...figureProps}
+      // Larger text can wrap the row, where mixed alignments would zigzag.
+      align={textScale > 1 ? 'left' : align}
       minWidth={scaledMinWidth}
       style={{ flexBasis: scaledMinWidth, flexGrow: minWidth, justifyContent: 'space-between' }}
     />

@@ -1,4 +1,4 @@
-import { Appearance, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { Appearance, PixelRatio, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { create } from 'zustand';
 import { PALETTES, type Palette } from './palette';
 
@@ -8,6 +8,10 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** WCAG asks for 200%. iOS offers up to 357%, where one word is wider than a small phone. */
 export const MAX_FONT_SCALE = 2;
+
+export function getTextScale(): number {
+  return Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+}
 
 export const gaps = { tight: 4, small: 6, medium: 10, large: 12, card: 14, page: 16, section: 24 };
 

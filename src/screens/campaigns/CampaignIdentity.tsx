@@ -6,7 +6,10 @@ import CountryFlag from '../../components/CountryFlag';
 import ThemedText from '../../components/ThemedText';
 import { useMaskedName } from '../../hooks/useMaskedName';
 import { getChannelName } from '../../i18n/names';
-import { gaps } from '../../theme';
+import { gaps, getTextScale } from '../../theme';
+
+// With less room than this for the name, the accessory moves to the next line.
+const MIN_NAME_WIDTH = 100;
 
 type CampaignIdentityProps = { item: CampaignItem; accessory?: ReactNode };
 
@@ -18,7 +21,10 @@ export default function CampaignIdentity({ item, accessory }: CampaignIdentityPr
   return (
     <View style={styles.identity}>
       <View style={styles.titleRow}>
-        <ThemedText variant="strong" style={styles.text}>
+        <ThemedText
+          variant="strong"
+          style={[styles.text, { minWidth: MIN_NAME_WIDTH * getTextScale() }]}
+        >
           {maskedName ?? campaign.name}
         </ThemedText>
         {accessory}
@@ -38,7 +44,7 @@ export default function CampaignIdentity({ item, accessory }: CampaignIdentityPr
 
 const styles = StyleSheet.create({
   identity: { gap: gaps.tight },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: gaps.small },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: gaps.small },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: gaps.tight },
   text: { flex: 1, minWidth: 0 },
 });

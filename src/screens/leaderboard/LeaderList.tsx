@@ -63,5 +63,5 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.neutralFill,
   },
   highlightedRank: { backgroundColor: palette.primaryFill },
-  handle: { flex: 1 },
+  handle: { flex: 1, minWidth: 0 },
 }));

@@ -8,6 +8,9 @@ import ThemedText from '../../components/ThemedText';
 import { defineStyles, gaps } from '../../theme';
 import PushNotice from './PushNotice';
 
+// At this scale, "Leaderboard" and its action still share a 320-point header.
+const MAX_TITLE_SCALE = 1.4;
+
 type DetailLayoutProps = {
   title: string;
   headerAction?: ReactNode;
@@ -32,7 +35,12 @@ export default function DetailLayout({ title, headerAction, children }: DetailLa
           onPress={navigation.goBack}
           testID={isFocused ? 'back' : undefined}
         />
-        <ThemedText role="heading" variant="title" style={styles.title}>
+        <ThemedText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.title}
+        >
           {title}
         </ThemedText>
         {headerAction}
