@@ -25,7 +25,7 @@ const rowsArbitrary = fc.array(
 const layoutArbitrary = fc.record({
   // Index 4 is an added column.
   columnOrder: fc.shuffledSubarray([0, 1, 2, 3, 4], { minLength: 5 }),
-  prefix: fc.constantFrom('', '\uFEFF', '\r\n'),
+  prefix: fc.constantFrom('', '\uFEFF', '\r\n', 'Returns report\nASIN\tAll\n\n'),
   lineBreak: fc.constantFrom('\n', '\r\n', '\r', '\r\n\r\n', '\n\t\t\n'),
   hasFinalLineBreak: fc.boolean(),
   restyleName: fc.constantFrom(
@@ -134,6 +134,11 @@ test.each([
   [
     'a translated header',
     [HEADER.with(3, '数量'), [TIME, 'Mug', 'B1', 2]],
+    { cause: 'missing_column', columnName: 'quantity' },
+  ],
+  [
+    'a title above a header that lacks a column',
+    [['Returns report'], HEADER.slice(0, 3), [TIME, 'Mug', 'B1']],
     { cause: 'missing_column', columnName: 'quantity' },
   ],
   [

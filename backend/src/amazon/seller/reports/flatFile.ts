@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream';
 import { CsvError, parse, type Options } from 'csv-parse';
 import type { ReportFile } from '../../reportDownload';
+import { HeaderFinder, type Columns } from './headerFinder';
 import { UnreadableReportError, createReportDecoder } from './reportText';
 
 const PARSER_OPTIONS: Options = {
@@ -11,9 +12,6 @@ const PARSER_OPTIONS: Options = {
   relax_column_count: true,
   max_record_size: 1_000_000,
 };
-
-/** Column names as Amazon's English reports spell them. No other column is ever read. */
-type Columns<Name extends string> = { required: readonly Name[]; optional: readonly Name[] };
 
 export class FlatRow<Name extends string> {
   private readonly fields: string[];
@@ -45,30 +43,13 @@ export class FlatRow<Name extends string> {
   }
 }
 
-function normalizeColumnName(name: string): string {
-  return name.toLowerCase().replace(/[^a-z0-9]/g, '');
-}
-
-function findColumnIndexes<Name extends string>(
-  headerFields: string[],
-  { required, optional }: Columns<Name>,
-): Map<Name, number> {
-  const headerNames = headerFields.map(normalizeColumnName);
-  if (headerNames[0]?.startsWith(normalizeColumnName('Date range exceeded'))) {
-    throw new UnreadableReportError({ cause: 'range_exceeded' });
-  }
-  const findIndex = (name: Name) => headerNames.indexOf(normalizeColumnName(name));
-  const columnName = required.find((name) => findIndex(name) === -1);
-  if (columnName) throw new UnreadableReportError({ cause: 'missing_column', columnName });
-  return new Map([...required, ...optional].map((name) => [name, findIndex(name)]));
-}
-
-/** Streams a tab-separated report, and calls `onRow` for each line that is not blank. */
+/** Streams a tab-separated report, and calls `onRow` for each non-blank line after the header. */
 export async function readFlatFile<Name extends string>(
   file: ReportFile,
   columns: Columns<Name>,
   onRow: (row: FlatRow<Name>) => void,
 ): Promise<void> {
+  const headerFinder = new HeaderFinder(columns);
   let columnIndexes: Map<Name, number> | undefined;
   let lineNumber = 0;
 
@@ -76,7 +57,7 @@ export async function readFlatFile<Name extends string>(
     lineNumber += 1;
     if (fields.every((field) => field.trim() === '')) return;
     if (columnIndexes) onRow(new FlatRow(fields, columnIndexes, lineNumber));
-    else columnIndexes = findColumnIndexes(fields, columns);
+    else columnIndexes = headerFinder.matchLine(fields);
   }
 
   // `pipeline` destroys its last stream with any error, which the loop below then throws.
@@ -86,5 +67,5 @@ export async function readFlatFile<Name extends string>(
   } catch (error) {
     throw error instanceof CsvError ? new UnreadableReportError({ cause: 'corrupt_file' }) : error;
   }
-  if (!columnIndexes) throw new UnreadableReportError({ cause: 'empty_file' });
+  if (!columnIndexes) throw headerFinder.createError();
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MARKETPLACES } from '../../../../../core/marketplaces';
-import { createDayParser } from './reportValues';
+import { createDayParser, parseUnitCount } from './reportValues';
 
 test('a time falls on the day that Intl gives for the marketplace’s zone', () => {
   const dates = fc.array(
@@ -32,3 +32,17 @@ test.each(['', '03/12/2026', '31-NOV-2026', '2026-02-30T10:00:00Z', '2026-12-03T
     expect(createDayParser('Europe/London')(code)).toBeNull();
   },
 );
+
+test('a space can separate the date from the time', () => {
+  expect(createDayParser('Asia/Tokyo')('2026-12-03 16:00:00+00:00')).toBe('2026-12-04');
+});
+
+test.each([
+  ['2', 2],
+  ['2.0', 2],
+  ['2,00', 2],
+  ['2.000', null],
+  ['2.5', null],
+])('the quantity %s is parsed as %s', (code, expectedCount) => {
+  expect(parseUnitCount(code)).toBe(expectedCount);
+});

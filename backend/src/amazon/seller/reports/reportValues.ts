@@ -15,8 +15,9 @@ export function parseAsin(code: string): string | null {
   return REPORT_ASIN_PATTERN.test(code) ? code : null;
 }
 
+/** Accepts `2`, `2.0` and `2,00`. `2.000` gives null, since it can mean two thousand. */
 export function parseUnitCount(code: string): number | null {
-  return /^\d{1,7}$/.test(code) ? Number(code) : null;
+  return /^\d{1,7}([.,]00?)?$/.test(code) ? Number.parseInt(code, 10) : null;
 }
 
 function parseCalendarDay(code: string): Day | null {
@@ -25,14 +26,14 @@ function parseCalendarDay(code: string): Day | null {
 }
 
 /**
- * Returns a parser for `2026-12-03T09:15:00+00:00` (or `+0000`), `2026-12-03` and `03-Dec-2026`.
- * A form with an ambiguous day or zone, such as `03/12/2026`, gives null.
+ * Returns a parser for `2026-12-03T09:15:00+00:00` (or with a space or `+0000`), `2026-12-03` and
+ * `03-Dec-2026`. A form with an ambiguous day or zone, such as `03/12/2026`, gives null.
  */
 export function createDayParser(timeZone: string): (code: string) => Day | null {
   // A zone look-up for each row would take longer than the rest of the reading.
   const daysByHalfHour = new Map<number, Day>();
   return (code) => {
-    const time = code.replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+    const time = code.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
     if (!timeSchema.safeParse(time).success) return parseCalendarDay(code);
     const halfHour = Math.floor(Date.parse(time) / HALF_HOUR_MS);
     const day = daysByHalfHour.get(halfHour) ?? getDayInZone(halfHour * HALF_HOUR_MS, timeZone);
