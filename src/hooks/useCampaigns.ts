@@ -36,7 +36,7 @@ function useCampaignSync(channels: Channel[]) {
   // After a failed attempt a banner explains the state, while the retries go on.
   const isSyncing =
     isOnline && syncs.some(({ isFetching, failureCount }) => isFetching && !failureCount);
-  return { findErrorCode, isSyncing };
+  return { findErrorCode, isSyncing, isFetching: syncs.some(({ isFetching }) => isFetching) };
 }
 
 /** The stored campaigns of every account with ads connected, which it also syncs. */
@@ -48,7 +48,7 @@ export function useCampaigns() {
     () => allChannels.filter(({ sellerId }) => connections[sellerId]),
     [allChannels, connections],
   );
-  const { findErrorCode, isSyncing } = useCampaignSync(channels);
+  const { findErrorCode, isSyncing, isFetching } = useCampaignSync(channels);
 
   const reads = useQueries({ queries: channels.map(getCampaignsQueryOptions) });
   const storedCampaigns = useResultData(reads);
@@ -78,6 +78,6 @@ export function useCampaigns() {
     staleChannels,
     isConnected: channels.length > 0,
     /** Some marketplace's campaigns are still on their way, so `items` is incomplete. */
-    isLoading: (isSyncing && lacksList) || reads.some(({ isPending }) => isPending),
+    isLoading: (isFetching && lacksList) || reads.some(({ isPending }) => isPending),
   };
 }

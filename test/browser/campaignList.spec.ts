@@ -67,6 +67,20 @@ test('the list is readable after an offline launch', async ({ app, page }) => {
   expect(await page.getByText('5 campaigns').isVisible()).toBe(true);
 });
 
+test('a list that has not arrived stays loading while its sync is retried', async ({
+  app,
+  page,
+}) => {
+  // The later route takes precedence, so the first call fails and its retry hangs.
+  await page.route('**/api/streamCampaigns', () => {});
+  await page.route('**/api/streamCampaigns', (route) => route.abort(), { times: 1 });
+
+  await openCampaigns(app, scenario);
+
+  await expect(page.getByTestId('banner-stale')).toBeVisible();
+  await expect(page.getByText('Loading campaigns')).toBeVisible();
+});
+
 test('privacy mode masks names in the list and the review, and offers no search', async ({
   app,
   page,
