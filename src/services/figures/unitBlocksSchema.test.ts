@@ -26,6 +26,10 @@ test.each([
   ['no products', { ...BLOCK, products: undefined }],
   ['a null product', { ...BLOCK, products: [null] }],
   ['a numeric ASIN', { ...BLOCK, products: [[1, 1]] }],
+  ['a malformed ASIN', { ...BLOCK, products: [['b 1', 1]] }],
+  ['a numeric fingerprint', { ...BLOCK, products: [['B1', 1, 7]] }],
+  ['a product with a fourth field', { ...BLOCK, products: [['B1', 1, 'fingerprint', 1]] }],
+  ['isUnconfirmed as text', { ...BLOCK, isUnconfirmed: 'false' }],
   ['a unit count as text', { ...BLOCK, products: [['B1', '2']] }],
   ['a negative unit count', { ...BLOCK, products: [['B1', -1]] }],
 ])('one corrupt block rejects its month: %s', (_description, block) => {

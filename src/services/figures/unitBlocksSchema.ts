@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { REPORT_ASIN_PATTERN } from '../../../core/contracts/returns';
 import type { UnitBlock } from '../../../core/returns/unitBlocks';
 
 const DAY_PATTERN = z.regexes.date;
@@ -11,8 +12,10 @@ function isProductUnits(value: unknown): boolean {
   return (
     Array.isArray(value) &&
     typeof value[0] === 'string' &&
+    REPORT_ASIN_PATTERN.test(value[0]) &&
     Number.isSafeInteger(value[1]) &&
-    value[1] >= 0
+    value[1] >= 0 &&
+    (value.length === 2 || (value.length === 3 && typeof value[2] === 'string'))
   );
 }
 
@@ -22,7 +25,8 @@ function isUnitBlock(value: Partial<UnitBlock> | null): boolean {
     value.products.every(isProductUnits) &&
     isDay(value.start) &&
     (value.end === value.start || isDay(value.end)) &&
-    Number.isSafeInteger(value.requestedAtMs)
+    Number.isSafeInteger(value.requestedAtMs) &&
+    (value.isUnconfirmed === undefined || typeof value.isUnconfirmed === 'boolean')
   );
 }
 
