@@ -1,17 +1,15 @@
 import { ScrollView } from 'react-native';
 import { defineStyles, gaps, radii } from '../theme';
-import ChoiceButton, { type SingleChoiceProps } from './ChoiceButton';
+import ChoiceButtons, { type SingleChoiceProps } from './ChoiceButtons';
 import { useChoiceScroll } from './useChoiceScroll';
 
 /** A single-choice row that scrolls sideways, through the padding of its page. */
 export default function ChoiceChips<Value extends string>({
   accessibilityLabel,
-  choices,
-  selectedValue,
-  onSelect,
+  ...choiceProps
 }: SingleChoiceProps<Value>) {
   const styles = useStyles();
-  const { scrollViewRef, handleChoiceLayout } = useChoiceScroll(selectedValue);
+  const { scrollViewRef, handleChoiceLayout } = useChoiceScroll(choiceProps.selectedValue);
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -23,17 +21,12 @@ export default function ChoiceChips<Value extends string>({
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {choices.map((choice) => (
-        <ChoiceButton
-          key={choice.value}
-          choice={choice}
-          isSelected={choice.value === selectedValue}
-          onPress={() => onSelect(choice.value)}
-          onLayout={(event) => handleChoiceLayout(choice.value, event)}
-          style={styles.chip}
-          selectedStyle={styles.selectedChip}
-        />
-      ))}
+      <ChoiceButtons
+        {...choiceProps}
+        onChoiceLayout={handleChoiceLayout}
+        style={styles.chip}
+        selectedStyle={styles.selectedChip}
+      />
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing, View, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import { defineStyles, gaps, radii } from '../theme';
-import type { Choice } from './ChoiceButton';
+import type { Choice } from './ChoiceButtons';
 import Tappable from './Tappable';
 import ThemedText from './ThemedText';
 

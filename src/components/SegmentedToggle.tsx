@@ -1,27 +1,20 @@
 import { View } from 'react-native';
 import { defineStyles, gaps, radii } from '../theme';
-import ChoiceButton, { type SingleChoiceProps } from './ChoiceButton';
+import ChoiceButtons, { type SingleChoiceProps } from './ChoiceButtons';
 
 /** Two or three joined choices that share the width of their row. */
 export default function SegmentedToggle<Value extends string>({
   accessibilityLabel,
-  choices,
-  selectedValue,
-  onSelect,
+  ...choiceProps
 }: SingleChoiceProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
-      {choices.map((choice) => (
-        <ChoiceButton
-          key={choice.value}
-          choice={choice}
-          isSelected={choice.value === selectedValue}
-          onPress={() => onSelect(choice.value)}
-          style={styles.segment}
-          selectedStyle={styles.selectedSegment}
-        />
-      ))}
+      <ChoiceButtons
+        {...choiceProps}
+        style={styles.segment}
+        selectedStyle={styles.selectedSegment}
+      />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { defineStyles, gaps } from '../theme';
-import ChoiceButton, { type SingleChoiceProps } from './ChoiceButton';
+import ChoiceButtons, { type SingleChoiceProps } from './ChoiceButtons';
 import ScrollEdgeHint from './ScrollEdgeHint';
 import { useChoiceScroll } from './useChoiceScroll';
 
@@ -12,12 +12,10 @@ const SCROLL_EVENT_INTERVAL_MS = 16;
 /** A full-width row of views under a header, with a hint at each edge that has more. */
 export default function UnderlineTabs<Value extends string>({
   accessibilityLabel,
-  choices,
-  selectedValue,
-  onSelect,
+  ...choiceProps
 }: SingleChoiceProps<Value>) {
   const styles = useStyles();
-  const { scrollViewRef, handleChoiceLayout } = useChoiceScroll(selectedValue);
+  const { scrollViewRef, handleChoiceLayout } = useChoiceScroll(choiceProps.selectedValue);
   const [rowWidth, setRowWidth] = useState(Infinity);
   const [contentWidth, setContentWidth] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
@@ -35,18 +33,13 @@ export default function UnderlineTabs<Value extends string>({
         onContentSizeChange={(width) => setContentWidth(width)}
         contentContainerStyle={styles.content}
       >
-        {choices.map((choice) => (
-          <ChoiceButton
-            key={choice.value}
-            choice={choice}
-            isSelected={choice.value === selectedValue}
-            onPress={() => onSelect(choice.value)}
-            onLayout={(event) => handleChoiceLayout(choice.value, event)}
-            variant="strong"
-            style={styles.tab}
-            selectedStyle={styles.selectedTab}
-          />
-        ))}
+        <ChoiceButtons
+          {...choiceProps}
+          onChoiceLayout={handleChoiceLayout}
+          variant="strong"
+          style={styles.tab}
+          selectedStyle={styles.selectedTab}
+        />
       </ScrollView>
       {scrollOffset > OVERFLOW_TOLERANCE && <ScrollEdgeHint edge="left" />}
       {contentWidth - rowWidth - scrollOffset > OVERFLOW_TOLERANCE && (
