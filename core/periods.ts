@@ -70,3 +70,8 @@ export function getAmazonHistoryRange(today: Day): DayRange {
   const sameDayOfMonth = `${oldestMonth.start.slice(0, 8)}${today.slice(8)}`;
   return { start: addDays(getEarlierDay(sameDayOfMonth, oldestMonth.end), 1), end: today };
 }
+
+/** The days that reports cover. Amazon's oldest day is a margin for a request made at midnight. */
+export function getReportableRange(today: Day): DayRange {
+  return { start: addDays(getAmazonHistoryRange(today).start, 1), end: today };
+}

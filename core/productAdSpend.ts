@@ -2,7 +2,6 @@ import { ZERO_AD_ROW, type AdSeries } from './adRows';
 import type { Channel } from './channels';
 import { DAILY_PRODUCT_DAY_COUNT, type ProductBucket } from './contracts/ads';
 import {
-  addDays,
   countDays,
   getMonthKey,
   getTrailingRange,
@@ -15,7 +14,7 @@ import {
 } from './days';
 import { sumRange } from './daySeries';
 import { sumBy } from './lists';
-import { getAmazonHistoryRange } from './periods';
+import { getAmazonHistoryRange, getReportableRange } from './periods';
 
 type ProductAdTotal = { asin: string; spendMinor: number; adSalesMinor: number };
 
@@ -93,8 +92,7 @@ function calculateUnassigned(series: AdSeries | null, { totalsByAsin, ranges }: 
 
 /** Days that Amazon no longer keeps, or is about to drop, do not count as missing. */
 function coversRange(coveredRanges: DayRange[], range: DayRange, today: Day): boolean {
-  const available = { start: addDays(getAmazonHistoryRange(today).start, 1), end: today };
-  const required = intersectRanges(range, available);
+  const required = intersectRanges(range, getReportableRange(today));
   if (!required) return true;
   const overlaps = coveredRanges.flatMap((covered) => intersectRanges(covered, required) ?? []);
   return sumBy(overlaps, countDays) === countDays(required);

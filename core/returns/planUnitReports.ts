@@ -9,6 +9,7 @@ import {
   intersectRanges,
   type Day,
 } from '../days';
+import { getReportableRange } from '../periods';
 import { HOUR_MS } from '../time';
 import { getNextDayStartMs } from '../zoneOffsets';
 import {
@@ -18,7 +19,7 @@ import {
   type UnitSeries,
 } from './returnsScope';
 import { findBlock, isSettledBlock, type UnitBlock } from './unitBlocks';
-import { RETURNS_REFRESH_INTERVAL_MS, getReportableRange, getUnitReportKey } from './unitReports';
+import { RETURNS_REFRESH_INTERVAL_MS, getUnitReportKey } from './unitReports';
 
 /**
  * Report ranges lie on a fixed grid, so that a report queued today is still the right one

@@ -9,6 +9,7 @@ import {
   type DayRange,
 } from '../days';
 import { findMinimum } from '../lists';
+import { getReportableRange } from '../periods';
 import {
   listMissingRanges,
   type BlocksBySeries,
@@ -16,7 +17,6 @@ import {
   type UnitSeries,
 } from './returnsScope';
 import { isMonthlyBlock, sumBlocks, type UnitBlock } from './unitBlocks';
-import { getReportableRange } from './unitReports';
 
 export type ProductReturns = {
   asin: string;

@@ -13,10 +13,9 @@ import {
   type DayRange,
 } from '../days';
 import type { MarketplaceId } from '../marketplaces';
-import type { Period } from '../periods';
+import { getReportableRange, type Period } from '../periods';
 import { resolveChannelPeriod, type ChannelSales } from '../salesSummary';
 import { getFirstDailyDay, type UnitBlock } from './unitBlocks';
-import { getReportableRange } from './unitReports';
 
 /** One source's units in one channel. */
 export type UnitSeries = {

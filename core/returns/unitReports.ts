@@ -1,6 +1,4 @@
 import type { UnitReport } from '../contracts/returns';
-import { addDays, type Day, type DayRange } from '../days';
-import { getAmazonHistoryRange } from '../periods';
 import { HOUR_MS } from '../time';
 
 /** Amazon makes a new FBA returns report at most this often. */
@@ -16,9 +14,4 @@ export function getUnitReportKey(report: UnitReport): string {
     case 'merchantReturns':
       return [report.source, report.range.start, report.range.end, report.marketplaceId].join(':');
   }
-}
-
-/** The days that reports cover. Amazon's oldest day is a margin for a request made at midnight. */
-export function getReportableRange(today: Day): DayRange {
-  return { start: addDays(getAmazonHistoryRange(today).start, 1), end: today };
 }

@@ -1,4 +1,5 @@
 import { PixelRatio } from 'react-native';
+import { sumBy } from '../../core/lists';
 
 // Upper bounds for the heaviest weight of the system fonts, in em.
 const DIGIT_WIDTH_EM = 0.68;
@@ -12,7 +13,7 @@ function getCharacterWidthEm(character: string): number {
 }
 
 export function estimateWidthEm(figure: string): number {
-  return [...figure].reduce((widthEm, character) => widthEm + getCharacterWidthEm(character), 0);
+  return sumBy([...figure], getCharacterWidthEm);
 }
 
 /** In less than this width, a layout should wrap rather than shrink the figure further. */

@@ -23,7 +23,6 @@ export default function HealthHistoryScreen({ route }: ScreenProps<'HealthHistor
     <DetailLayout title={t('health.historyTitle')}>
       {health && health.history.length > 0 ? (
         <PageList
-          tabIndex={0}
           data={health.history}
           keyExtractor={({ firstTakenAtMs }) => String(firstTakenAtMs)}
           renderItem={({ item, index }) => (

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 const PAID_TABS = ['net', 'organic', 'efficiency'] as const;
-export type PaidTab = (typeof PAID_TABS)[number];
+type PaidTab = (typeof PAID_TABS)[number];
 
 export const ANALYTICS_TABS = [
   'sales',

@@ -1,4 +1,4 @@
-import { getAccounts, getChannels, useAccountsStore } from '../stores/accountsStore';
+import { getAccounts, getChannels, onAccountRemoved } from '../stores/accountsStore';
 import { restoreStores } from '../stores/restoreStores';
 import { useSalesProgressStore } from '../stores/salesProgressStore';
 import { publishToday } from './publishToday';
@@ -26,10 +26,6 @@ export function startWidgets(): void {
       publishToday().catch(logPublishFailure);
     }
   });
-  useAccountsStore.subscribe((state, previousState) => {
-    if (state.accounts.length < previousState.accounts.length) {
-      publishToday().catch(logPublishFailure);
-    }
-  });
+  onAccountRemoved(() => void publishToday().catch(logPublishFailure));
   publishIfDisconnected().catch(logPublishFailure);
 }

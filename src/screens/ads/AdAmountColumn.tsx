@@ -15,38 +15,36 @@ type AdAmountColumnProps = { name: 'spend' | 'net'; currencyLines: AdSummary['cu
 export default function AdAmountColumn({ name, currencyLines }: AdAmountColumnProps) {
   const { t } = useTranslation();
   const align = name === 'spend' ? 'left' : 'right';
-  const readableWidths = currencyLines.map((line) =>
-    getReadableWidth(formatMinorAmount(line[`${name}Minor`], line.currency)),
-  );
+  const lines = currencyLines.map(({ currency, ...amounts }) => {
+    const amountMinor = amounts[`${name}Minor`];
+    return { currency, amountMinor, value: formatMinorAmount(amountMinor, currency) };
+  });
+  const readableWidths = lines.map(({ value }) => getReadableWidth(value));
   return (
     <View style={[styles.column, { flexBasis: Math.max(...readableWidths) }]}>
       <ThemedText aria-hidden variant="caption" color="textMuted" style={{ textAlign: align }}>
         {t(`ads.columns.${name}`)}
       </ThemedText>
-      {currencyLines.map(({ currency, ...amounts }) => {
-        const amountMinor = amounts[`${name}Minor`];
-        const value = formatMinorAmount(amountMinor, currency);
-        return (
-          <View
-            key={currency}
-            accessible
-            role="group"
-            aria-label={t('common.labeledFigure', {
-              label: t(`ads.${name}In`, { currency }),
-              value: amountMinor === null ? t('common.unknownFigure') : value,
-            })}
-            style={styles.line}
-          >
-            <FittedFigure
-              value={value}
-              align={align}
-              variant={currencyLines.length > MAX_LARGE_LINE_COUNT ? 'heading' : 'title'}
-              color={name === 'net' ? getNetColor(amountMinor) : 'text'}
-              testID={`headline-${name}-${currency}`}
-            />
-          </View>
-        );
-      })}
+      {lines.map(({ currency, amountMinor, value }) => (
+        <View
+          key={currency}
+          accessible
+          role="group"
+          aria-label={t('common.labeledFigure', {
+            label: t(`ads.${name}In`, { currency }),
+            value: amountMinor === null ? t('common.unknownFigure') : value,
+          })}
+          style={styles.line}
+        >
+          <FittedFigure
+            value={value}
+            align={align}
+            variant={currencyLines.length > MAX_LARGE_LINE_COUNT ? 'heading' : 'title'}
+            color={name === 'net' ? getNetColor(amountMinor) : 'text'}
+            testID={`headline-${name}-${currency}`}
+          />
+        </View>
+      ))}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { getShortenedRange, type ChannelAdTotal } from '../../../core/adSummary';
+import { groupBy } from '../../../core/lists';
 import { formatDayRange } from '../../i18n/dates';
 import { joinChannelNames } from '../../i18n/names';
 
@@ -9,8 +10,7 @@ export function describeAdCoverage(totals: ChannelAdTotal[]): string[] {
     const range = getShortenedRange(total, total.range);
     return range ? { channel: total.channel, dates: formatDayRange(range) } : [];
   });
-  return [...new Set(shortenedChannels.map(({ dates }) => dates))].map((dates) => {
-    const names = joinChannelNames(shortenedChannels.filter((item) => item.dates === dates));
-    return t('ads.notes.covered', { names, dates });
-  });
+  return [...groupBy(shortenedChannels, ({ dates }) => dates)].map(([dates, channels]) =>
+    t('ads.notes.covered', { names: joinChannelNames(channels), dates }),
+  );
 }

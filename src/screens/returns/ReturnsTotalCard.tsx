@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { mergeRanges } from '../../../core/days';
+import { sumBy } from '../../../core/lists';
 import { calculateReturnRate } from '../../../core/metrics';
 import type { ProductReturns } from '../../../core/returns/returnRates';
 import LabeledFigure from '../../components/LabeledFigure';
@@ -30,8 +31,8 @@ function describeCoverage(
 /** At least one of `accounts` must have a covered range. */
 export default function ReturnsTotalCard({ accounts, products }: ReturnsTotalCardProps) {
   const nowMs = useCurrentMinuteMs();
-  const unitsReturned = products.reduce((sum, product) => sum + product.unitsReturned, 0);
-  const unitsSold = products.reduce((sum, product) => sum + product.unitsSold, 0);
+  const unitsReturned = sumBy(products, (product) => product.unitsReturned);
+  const unitsSold = sumBy(products, (product) => product.unitsSold);
   const range = accounts.flatMap(({ coveredRange }) => coveredRange ?? []).reduce(mergeRanges);
   const requestTimesMs = accounts.flatMap(({ requestedAtMs }) => requestedAtMs ?? []);
   const warnings = accounts.flatMap((account) => describeCoverage(account, accounts.length === 1));

@@ -4,7 +4,7 @@ import { findMinimum, sumBy } from '../../../../core/lists';
 import type { BackendContext } from '../../context';
 import { readReportQueue } from '../../db/reportQueues';
 import type { AccountCaller } from '../accounts/accountAccess';
-import { advanceReportQueue } from '../reports/advanceReportQueue';
+import { advanceReportQueue, isAmazonUnavailable } from '../reports/advanceReportQueue';
 import { enqueueReports, isJobPending } from '../reports/enqueueReports';
 import { requireAdsAccess } from './adsAccess';
 import { listAdsQueues, type AdsQueue } from './adsQueue';
@@ -18,8 +18,6 @@ import {
 import { isRecentReport, resolveReportRange, type AdsReportSpec } from './reportSpecs';
 
 const HISTORY_DAY_COUNT = 730;
-/** Fewer failed calls in a row pass within seconds, and are not worth a notice. */
-const DELAY_FAILURE_COUNT = 3;
 
 type Request = RequestOf<'requestAdReports'>;
 
@@ -71,7 +69,7 @@ async function advanceAdsQueue(
     isPending: pendingReports.length > 0,
     importPercent: calculateImportPercent(pendingReports, demand),
     hasFailedReport: reports.some(({ job }) => job?.status === 'failed'),
-    isDelayed: progress.consecutiveFailureCount >= DELAY_FAILURE_COUNT,
+    isDelayed: isAmazonUnavailable(progress),
     nextDueAtMs: progress.nextDueAtMs ?? demand.nowMs,
   };
 }

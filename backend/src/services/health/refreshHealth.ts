@@ -11,12 +11,12 @@ import type { BackendContext } from '../../context';
 import type { AccountDocument } from '../../db/accounts';
 import { readHealthSnapshots, saveHealthSnapshots } from '../../db/health';
 import { readReportQueue, type ReportJob } from '../../db/reportQueues';
+import { isAmazonUnavailable } from '../reports/advanceReportQueue';
 import { collectSellerReport, type Collection } from '../reports/collectSellerReport';
 import { enqueueReports, isJobPending } from '../reports/enqueueReports';
 import {
   advanceSellerQueue,
   getSellerQueueId,
-  isAmazonUnavailable,
   type SellerQueue,
 } from '../reports/sellerReportDriver';
 

@@ -21,6 +21,8 @@ import {
 const JOB_LEASE_MS = 90 * SECOND_MS;
 /** No further Amazon call starts after this much real time, so that no caller waits long. */
 const TIME_BUDGET_MS = 3 * SECOND_MS;
+/** Fewer failed calls in a row pass within seconds, and are not worth a notice. */
+const OUTAGE_FAILURE_COUNT = 3;
 
 /** What differs between Amazon's two reporting APIs. */
 export type ReportDriver<Spec> = {
@@ -41,6 +43,11 @@ export type QueueProgress<Spec> = {
   /** The Amazon calls that were throttled or unanswered since the last successful one. */
   consecutiveFailureCount: number;
 };
+
+/** Whether the queue's pending jobs are waiting out an outage, rather than a slow report. */
+export function isAmazonUnavailable({ consecutiveFailureCount }: QueueProgress<unknown>): boolean {
+  return consecutiveFailureCount >= OUTAGE_FAILURE_COUNT;
+}
 
 /** The jobs that wait only for time to pass, running ones first, each with its due time. */
 function listActionableJobs<Spec>(

@@ -14,7 +14,6 @@ import { advanceReportQueue, type QueueProgress } from './advanceReportQueue';
 import type { ReportStatus } from './jobTransitions';
 
 const REPORT_DEADLINE_MS = 4 * HOUR_MS;
-const OUTAGE_FAILURE_COUNT = 3;
 
 /**
  * One of an account's Selling Partner report queues. They share Amazon's rate limits, and are
@@ -31,11 +30,6 @@ export type SellerQueue<Spec> = {
 
 export function getSellerQueueId({ name }: { name: string }, sellerId: string): string {
   return `${name}:${sellerId}`;
-}
-
-/** Whether the queue's pending jobs are waiting out an outage, rather than a slow report. */
-export function isAmazonUnavailable({ consecutiveFailureCount }: QueueProgress<unknown>): boolean {
-  return consecutiveFailureCount >= OUTAGE_FAILURE_COUNT;
 }
 
 /** A ready job's `detail` is its document id, or null if Amazon cancelled the report. */

@@ -8,14 +8,10 @@ import { MINUTE_MS, SECOND_MS } from '../../../../core/time';
 import type { BackendContext } from '../../context';
 import { readReportQueue, type ReportJob } from '../../db/reportQueues';
 import { assertAccountMarketplaces, type AccountCaller } from '../accounts/accountAccess';
-import type { QueueProgress } from '../reports/advanceReportQueue';
+import { isAmazonUnavailable, type QueueProgress } from '../reports/advanceReportQueue';
 import { getJobFailure } from '../reports/collectSellerReport';
 import { enqueueReports, isJobPending } from '../reports/enqueueReports';
-import {
-  advanceSellerQueue,
-  getSellerQueueId,
-  isAmazonUnavailable,
-} from '../reports/sellerReportDriver';
+import { advanceSellerQueue, getSellerQueueId } from '../reports/sellerReportDriver';
 import { RETURNS_QUEUE, getCoveredRange } from './returnsQueue';
 
 // The margin allows for Amazon receiving a request later than its `requestedAtMs`.

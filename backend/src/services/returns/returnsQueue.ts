@@ -1,8 +1,7 @@
 import type { UnitReport } from '../../../../core/contracts/returns';
 import { addDays, getLaterDay, intersectRanges, type Day } from '../../../../core/days';
 import { getMarketplace, type MarketplaceId } from '../../../../core/marketplaces';
-import { getAmazonHistoryRange } from '../../../../core/periods';
-import { getReportableRange } from '../../../../core/returns/unitReports';
+import { getAmazonHistoryRange, getReportableRange } from '../../../../core/periods';
 import { ALL_ORDERS_REPORT_TYPE } from '../../amazon/seller/reports/allOrdersReport';
 import type { ReportSpecification } from '../../amazon/seller/reports/reportsApi';
 import {
